@@ -1,0 +1,24 @@
+import { Refusal, isDiskFull } from '../../utils/errors';
+import { formatBytes } from '../../utils/quantities';
+
+// Left free for the database and the system.
+const RESERVE_BYTES = 20_000_000;
+
+/** Runs `work` if `bytes` fit on the phone, and says so plainly if space runs out midway. */
+export async function withSpaceFor(bytes, files, work) {
+  const needed = bytes + RESERVE_BYTES;
+  const freeSpace = () => files.freeSpace() ?? Infinity;
+  const notEnoughSpace = (cause) =>
+    new Refusal('Not enough space', {
+      detail: `This needs ${formatBytes(needed)} free on the phone. Make some room and try again.`,
+      cause,
+    });
+
+  if (freeSpace() < needed) throw notEnoughSpace();
+  try {
+    return await work();
+  } catch (error) {
+    // iOS words its errors in the phone's language, so the message alone cannot tell.
+    throw isDiskFull(error) || freeSpace() < RESERVE_BYTES ? notEnoughSpace(error) : error;
+  }
+}

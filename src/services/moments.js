@@ -1,0 +1,135 @@
+import { JSON_LIST, insertMissing, upsert } from '../db/rows';
+import { Refusal } from '../utils/errors';
+import { byId } from '../utils/lists';
+import { fold } from '../utils/text';
+import { nowAfter, nowIso } from '../utils/time';
+import { noteChanged } from './backup/changes';
+import { readCards } from './cards';
+import { deleteDraft } from './drafts';
+import { markAdopted, markLoose, pathsOf } from './looseFiles';
+import { MAX_MEDIA, momentText } from './model';
+import { deleteUnusedPlaces, placeRow } from './places';
+
+export const momentRow = (moment) => ({
+  ...moment,
+  searchText: fold(`${moment.title}\n${moment.note}`),
+});
+
+const readMedia = (sql, momentId) =>
+  sql.all('SELECT * FROM media WHERE momentId = ? ORDER BY position', [momentId]);
+
+async function readMoment(sql, id) {
+  const moment = await sql.first(
+    'SELECT id, title, note, occurredAt, tzOffsetMin, categoryId, placeId FROM moments WHERE id = ?',
+    [id],
+  );
+  if (!moment) return null;
+  return {
+    ...moment,
+    category: await sql.first('SELECT id, name, color, icon FROM categories WHERE id = ?', [
+      moment.categoryId,
+    ]),
+    place: await sql.first(
+      'SELECT id, name, formattedAddress, lat, lon, source, country FROM places WHERE id = ?',
+      [moment.placeId],
+    ),
+    media: await readMedia(sql, id),
+  };
+}
+
+/** Drops media rows and lists their files as loose. Gives those files' paths. */
+async function deleteMedia(sql, column, ids) {
+  const dropped = await sql.all(
+    `DELETE FROM media WHERE ${column} IN ${JSON_LIST} RETURNING fileUri, thumbUri`,
+    [JSON.stringify(ids)],
+  );
+  const paths = pathsOf(dropped);
+  await markLoose(sql, paths);
+  return paths;
+}
+
+/** Drops moments with their media and unshared places. Gives the paths to discard once committed. */
+export async function deleteMoments(sql, ids) {
+  const paths = await deleteMedia(sql, 'momentId', ids);
+  const dropped = await sql.all(`DELETE FROM moments WHERE id IN ${JSON_LIST} RETURNING placeId`, [
+    JSON.stringify(ids),
+  ]);
+  await deleteUnusedPlaces(
+    sql,
+    dropped.map((moment) => moment.placeId),
+  );
+  await noteChanged(sql, 'moment', ids);
+  return paths;
+}
+
+async function writeMoment(sql, draft) {
+  const { id, occurredAt, tzOffsetMin, place } = draft;
+  const before = await sql.first('SELECT placeId, createdAt, updatedAt FROM moments WHERE id = ?', [
+    id,
+  ]);
+  const category = await sql.first('SELECT id FROM categories WHERE id = ?', [draft.categoryId]);
+
+  if (place) await insertMissing(sql, 'places', [placeRow(place)]);
+  const moment = {
+    ...momentText.parse(draft),
+    id,
+    occurredAt,
+    tzOffsetMin,
+    categoryId: category?.id ?? null,
+    placeId: place?.id ?? null,
+    createdAt: before?.createdAt ?? nowIso(),
+    updatedAt: before ? nowAfter(before.updatedAt) : nowIso(),
+  };
+  await upsert(sql, 'moments', [momentRow(moment)]);
+  if (before) await deleteUnusedPlaces(sql, [before.placeId]);
+  await noteChanged(sql, 'moment', [id]);
+}
+
+async function writeMedia(sql, draft) {
+  const stored = byId(await readMedia(sql, draft.id));
+  const drafted = byId(draft.media);
+  // Since the draft was made, a stored item may have gained a thumbnail, or a merge added one.
+  const strip = [
+    ...draft.media.map(({ takenAt, takenNear, ...item }) => stored.get(item.id) ?? item),
+    ...[...stored.values()].filter((item) => !drafted.has(item.id)),
+  ];
+  if (strip.length > MAX_MEDIA) {
+    throw new Refusal(
+      `With the items that a restore added, it has ${strip.length - MAX_MEDIA} more than the ${MAX_MEDIA} that fit.`,
+    );
+  }
+  await upsert(
+    sql,
+    'media',
+    strip.map((item, position) => ({ ...item, momentId: draft.id, position })),
+  );
+  await markAdopted(sql, pathsOf(strip));
+}
+
+export function createMoments({ db, looseFiles }) {
+  return {
+    /** A moment with its category, place and media, or null. */
+    get: (id) => db.read((sql) => readMoment(sql, id)),
+
+    async card(id) {
+      const [card] = await readCards(db, { where: 'm.id = ?', params: [id] }, { limit: 1 });
+      return card ?? null;
+    },
+
+    /** Creates or updates the draft's moment. A draft has its id from the start, so twice is once. */
+    async save(draft) {
+      const dropped = await db.change(async (sql) => {
+        const paths = await deleteMedia(sql, 'id', draft.removedMediaIds);
+        await writeMoment(sql, draft);
+        await writeMedia(sql, draft);
+        await deleteDraft(sql);
+        return paths;
+      });
+      await looseFiles.discard(dropped);
+    },
+
+    async remove(id) {
+      await looseFiles.discard(await db.change((sql) => deleteMoments(sql, [id])));
+    },
+  };
+}
