@@ -1,0 +1,19 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** Anything that can be tapped. It dims while pressed. */
+export default function Tappable({ style, disabled, onPress, ...props }) {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.72 },
+  disabled: { opacity: 0.45 },
+});

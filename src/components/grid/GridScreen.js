@@ -1,0 +1,41 @@
+import { useScreenQuery } from '../../hooks/queries';
+import { useGrid } from '../../hooks/useGrid';
+import { counted } from '../../utils/quantities';
+import AddButton from '../common/AddButton';
+import EmptyState from '../common/EmptyState';
+import Loaded from '../common/Loaded';
+import Screen from '../common/Screen';
+import ScreenTitle from '../common/ScreenTitle';
+import CategoryFilter from './CategoryFilter';
+import TileList from './TileList';
+
+export default function GridScreen() {
+  const { query, category, choose, showMore } = useGrid();
+  const { data: counts } = useScreenQuery(['media counts'], ({ grid }) => grid.counts());
+  const hasMedia = counts?.photos + counts?.videos > 0;
+  const advice = category
+    ? `Those that you add to moments in ${category.name} will appear here.`
+    : 'Those that you add to your moments will gather here.';
+
+  return (
+    <Screen>
+      <ScreenTitle
+        title="Grid"
+        subtitle={
+          hasMedia && `${counted(counts.photos, 'photo')} · ${counted(counts.videos, 'video')}`
+        }
+      />
+      {(hasMedia || category) && <CategoryFilter chosen={category} onChoose={choose} />}
+      <Loaded query={query}>
+        {(tiles) =>
+          tiles.length > 0 ? (
+            <TileList key={category?.name} tiles={tiles} onNearEnd={showMore} />
+          ) : (
+            <EmptyState title="No photos or videos yet" body={advice} />
+          )
+        }
+      </Loaded>
+      <AddButton category={category} />
+    </Screen>
+  );
+}

@@ -1,0 +1,6 @@
+import { createContext, useContext } from 'react';
+
+export const ServicesContext = createContext(null);
+
+export const useServices = () => useContext(ServicesContext);
+export const useDevice = () => useServices().device;
