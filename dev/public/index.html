@@ -25,6 +25,11 @@
           width: 390px;
         }
       }
+      /* As on a phone, a covered screen keeps its layout, and so its lists keep their place. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* A phone draws neither scroll tracks nor a ring around the field being typed in. */
       * {
         scrollbar-width: none;

@@ -21,8 +21,8 @@ const NOTE_WORDS =
   );
 
 /**
- * `count` moments, the same each time: 20 a year, or more once they fill 50 years. Every second
- * one has a photo, and one in `placeEvery` a place.
+ * `count` moments, the same each time: 20 a year, or more once they fill 50 years. One of each
+ * two has a photo, and one in `placeEvery` a place.
  */
 export function generateLibrary(count, { placeEvery = 3 } = {}) {
   const random = seededRandom(1);
@@ -41,6 +41,7 @@ export function generateLibrary(count, { placeEvery = 3 } = {}) {
     return library.places.at(-1).id;
   }
 
+  let pictured;
   for (let index = 0; index < count; index += 1) {
     const yearEnd = Date.UTC(LAST_YEAR - Math.floor(index / perYear), 11, 31, 12);
     const id = newId();
@@ -55,7 +56,8 @@ export function generateLibrary(count, { placeEvery = 3 } = {}) {
       createdAt: CREATED_AT,
       updatedAt: CREATED_AT,
     });
-    if (index % 2 === 0) {
+    if (index % 2 === 0) pictured = index + Math.round(random());
+    if (index === pictured) {
       const fileUri = `shared/${oneOf(SCENE_NAMES)}/${index}.jpg`;
       library.media.push({
         ...PHOTO,

@@ -60,16 +60,17 @@ async function storyLibrary() {
 }
 
 async function generatedLibrary(count) {
-  const scenes = count > 0 ? SCENE_NAMES : [];
   await Promise.all(
-    scenes.map(async (name) => putFile(`shared/${name}.jpg`, await drawScene(name))),
+    SCENE_NAMES.map(async (name) => putFile(`shared/${name}.jpg`, await drawScene(name))),
   );
   return generateLibrary(count);
 }
 
 export async function fillLibrary(connection) {
+  const db = await openDatabase(connection);
+  if (options.moments === 0) return;
   const library = await (options.moments === null
     ? storyLibrary()
     : generatedLibrary(options.moments));
-  await insertLibrary(await openDatabase(connection), library);
+  await insertLibrary(db, library);
 }

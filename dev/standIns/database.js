@@ -1,21 +1,17 @@
+import sqliteWasm from '@sqlite.org/sqlite-wasm/sqlite3.wasm';
 import { Asset } from 'expo-asset';
-import initSqlite from '../../node_modules/@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3';
-import sqliteWasm from '../../node_modules/@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3.wasm';
 import { openStore } from '../options';
-import { openConnection } from './sqlite';
+import { loadSqlite, openConnection } from './sqlite';
 
 const ADDRESS = '/heartwood.db';
 // Saving copies the whole database, so a large one waits for a quiet second.
 const SAVE_AT_ONCE_BYTES = 500_000;
 const QUIET_MS = 1000;
 
-// Its one warning is that OPFS, which the preview does not use, is unavailable.
-globalThis.sqlite3ApiConfig = { warn: console.debug };
-
 /** The preview's database, kept in the Cache API. `fill` is run on a new one. */
 export async function connectDatabase(fill) {
   const wasm = await fetch(Asset.fromModule(sqliteWasm).uri);
-  const sqlite = await initSqlite({ wasmBinary: await wasm.arrayBuffer() });
+  const sqlite = await loadSqlite(await wasm.arrayBuffer());
   const store = await openStore('database');
   const saved = await (await store.match(ADDRESS))?.bytes();
   const connection = openConnection(sqlite, saved);

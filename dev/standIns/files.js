@@ -51,7 +51,7 @@ export const files = {
   documents: folder,
   cache: folder,
   freeSpace: () => null,
-  releaseSources() {},
+  releasePicked() {},
 
   async openSource(uri) {
     const blob = await blobAt(uri);

@@ -1,6 +1,7 @@
 import { parse } from 'exifr/dist/lite.esm.js';
+import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { picker as phonePicker, toAsset } from '../../src/device/picker';
+import { toAsset } from '../../src/device/pickedAsset';
 import { nameOf } from './files';
 
 // In a browser the picker gives no EXIF, and counts in seconds.
@@ -19,7 +20,8 @@ async function pick(pickerOptions) {
 }
 
 export const picker = {
-  ...phonePicker,
+  recover: async () => [],
+  anyFile: async () => (await getDocumentAsync({ base64: false })).assets?.[0].uri,
   fromLibrary: () => pick({ mediaTypes: ['images', 'videos'], allowsMultipleSelection: true }),
   fromCamera: (kind) => pick({ mediaTypes: [kind === 'video' ? 'videos' : 'images'] }),
 };

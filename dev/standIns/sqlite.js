@@ -1,4 +1,12 @@
 // SQLite in WebAssembly, at the phone's version. The preview, the tests and the benchmark share it.
+// The package's own entry needs a Web Worker, so this loads its plain script.
+import '../../node_modules/@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3.js';
+
+export function loadSqlite(wasmBinary) {
+  // Its one warning is that OPFS, which nothing here uses, is unavailable.
+  globalThis.sqlite3ApiConfig = { warn() {} };
+  return globalThis.sqlite3InitModule({ wasmBinary });
+}
 
 /** Opens a database in memory, from `bytes` if given, with the expo-sqlite methods the app uses. */
 export function openConnection(sqlite, bytes) {

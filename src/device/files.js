@@ -1,7 +1,8 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { logProblem } from '../utils/errors';
 
-const SEEKABLE_COPY = 'picked-backup.zip';
+const pickedCopy = () => new File(Paths.cache, 'picked-backup.zip');
 
 function deleteIfThere(file) {
   if (file.exists) file.delete();
@@ -64,7 +65,6 @@ function readChunk(file, offset, length) {
 }
 
 function canSeek(file) {
-  if (!file.uri.startsWith('content:')) return true;
   try {
     return file.size > 0 && readChunk(file, file.size - 1, 1).length === 1;
   } catch (error) {
@@ -73,12 +73,17 @@ function canSeek(file) {
   }
 }
 
-const releaseSources = () => deleteIfThere(new File(Paths.cache, SEEKABLE_COPY));
-
-async function seekableCopyOf(file) {
-  const copy = new File(Paths.cache, SEEKABLE_COPY);
-  await file.copy(copy, { overwrite: true });
-  return copy;
+/**
+ * An address at which a picked document can be read from any offset. Whatever copy that takes is
+ * the one that `releasePicked` deletes. The keeper's own file is never touched.
+ */
+export async function holdPicked(uri) {
+  const file = new File(uri);
+  // iOS hands over a copy of its own, which would otherwise stay in the temporary folder.
+  if (Platform.OS === 'ios') await file.move(pickedCopy(), { overwrite: true });
+  else if (canSeek(file)) return uri;
+  else await file.copy(pickedCopy(), { overwrite: true });
+  return pickedCopy().uri;
 }
 
 export const files = {
@@ -86,11 +91,10 @@ export const files = {
   cache: folder(Paths.cache.uri),
   freeSpace: () => Paths.availableDiskSpace,
 
-  /** A file to read from any offset. One from a cloud drive is copied, until `releaseSources`. */
-  async openSource(uri) {
-    const original = new File(uri);
-    const file = canSeek(original) ? original : await seekableCopyOf(original);
+  releasePicked: () => deleteIfThere(pickedCopy()),
+
+  openSource(uri) {
+    const file = new File(uri);
     return { size: file.size, read: (offset, length) => readChunk(file, offset, length) };
   },
-  releaseSources,
 };

@@ -16,7 +16,7 @@ function toPlace({ name, display_name: formattedAddress, lat, lon, address }) {
  * The PlaceService on OpenStreetMap's Nominatim. As its usage policy asks, requests are a second
  * apart, name the app, are cached, and go to a server that can be changed.
  */
-export function createNominatim({ server, userAgent, timeoutMs = 8000, spacingMs = 1000 }) {
+export function createNominatim({ server, userAgent, timeoutMs = 8000, spacingMs = 1100 }) {
   const answers = new Map();
   const queue = new Mutex();
   let lastAnswerAt = 0;

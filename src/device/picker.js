@@ -1,23 +1,7 @@
 import * as DocumentPicker from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
-
-const USUAL_TYPES = { photo: 'image/jpeg', video: 'video/mp4' };
-
-export function toAsset({ uri, type, mimeType, fileName, width, height, duration, exif }) {
-  const kind = type === 'video' ? 'video' : 'photo';
-  // The pickers give 0 or -1 for what they could not measure.
-  const measured = (value) => (value > 0 ? Math.round(value) : null);
-  return {
-    uri,
-    kind,
-    name: fileName,
-    mimeType: mimeType || USUAL_TYPES[kind],
-    width: measured(width),
-    height: measured(height),
-    durationMs: measured(duration),
-    exif,
-  };
-}
+import { holdPicked } from './files';
+import { toAsset } from './pickedAsset';
 
 const assetsOf = (result) => (result?.assets ?? []).map(toAsset);
 
@@ -59,6 +43,6 @@ export const picker = {
       type: '*/*',
       copyToCacheDirectory: false,
     });
-    return result.canceled ? null : result.assets[0].uri;
+    return result.canceled ? null : holdPicked(result.assets[0].uri);
   },
 };

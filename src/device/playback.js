@@ -1,7 +1,8 @@
 import { useEvent } from 'expo';
-import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { VideoView, useVideoPlayer } from 'expo-video';
 import { StyleSheet } from 'react-native';
+import { setAudioSession } from './audioSession';
 
 // Both hooks give the same controls, and release their player when the component unmounts.
 
@@ -14,9 +15,9 @@ export function useAudioPlayback(uri) {
     playing: status.playing && !status.didJustFinish,
     positionMs: status.currentTime * 1000,
     failed: Boolean(status.error),
-    play() {
+    async play() {
+      await setAudioSession({ allowsRecording: false });
       player.play();
-      return setAudioModeAsync({ playsInSilentMode: true });
     },
     pause: () => player.pause(),
     seek: (positionMs) => player.seekTo(positionMs / 1000),

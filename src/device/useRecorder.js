@@ -1,20 +1,12 @@
-import {
-  RecordingPresets,
-  setAudioModeAsync,
-  useAudioRecorder,
-  useAudioRecorderState,
-} from 'expo-audio';
+import { RecordingPresets, useAudioRecorder, useAudioRecorderState } from 'expo-audio';
 import { useEffect, useRef, useState } from 'react';
 import { withDeadline } from '../utils/waiting';
+import { setAudioSession } from './audioSession';
 
 const OPTIONS = { ...RecordingPresets.HIGH_QUALITY, isMeteringEnabled: true };
 const POLL_MS = 100;
 const SILENCE_DB = -60;
 const STOP_REPORT_MS = 500;
-
-// Fields that are left out reset, which would let the silent switch mute playback.
-const allowRecording = (allowsRecording) =>
-  setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
 
 /** The microphone, for one recording. `ended` turns true if the system finishes it. */
 export function useRecorder() {
@@ -43,7 +35,7 @@ export function useRecorder() {
     level: Math.min(1, Math.max(0, 1 - (status.metering ?? SILENCE_DB) / SILENCE_DB)),
 
     async start() {
-      await allowRecording(true);
+      await setAudioSession({ allowsRecording: true });
       await recorder.prepareToRecordAsync(OPTIONS);
       recorder.record();
     },
@@ -71,7 +63,7 @@ export function useRecorder() {
         const report = await withDeadline(reported, STOP_REPORT_MS);
         if (report?.hasError) throw new Error(report.error);
       } finally {
-        await allowRecording(false);
+        await setAudioSession({ allowsRecording: false });
       }
       return {
         uri: recorder.uri,

@@ -7,6 +7,9 @@ import { useScreenQuery } from './queries';
 import { useCategoryFilter } from './useCategoryFilter';
 import { useServices } from './useServices';
 
+// Rows added above the reader can nudge the list, so they come seldom and many at a time.
+const EARLIER_ROWS = 5 * PAGE_ROWS;
+
 let lastOpening = 0;
 
 /** The stretch of rows that a list holds when it opens at `row`. It grows as the reader scrolls. */
@@ -15,7 +18,7 @@ function openingAt(row, filter) {
   return {
     opening: { id: lastOpening, row },
     filter,
-    start: Math.max(0, row - PAGE_ROWS),
+    start: Math.max(0, row - EARLIER_ROWS),
     end: row + PAGE_ROWS,
     toggled: null,
   };
@@ -70,7 +73,7 @@ export function useTimeline() {
     showEverything: () => choose(undefined),
     goToTop: () => setView(openingAt(0, filter)),
     showEarlierRows() {
-      if (shown?.start > 0) setView({ ...view, start: Math.max(0, shown.start - PAGE_ROWS) });
+      if (shown?.start > 0) setView({ ...view, start: Math.max(0, shown.start - EARLIER_ROWS) });
     },
     showLaterRows() {
       if (shown?.end < shown?.rowCount) setView({ ...view, end: shown.end + PAGE_ROWS });

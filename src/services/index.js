@@ -42,6 +42,7 @@ export async function openServices(device) {
     timeline: createTimeline(base),
   };
 
+  services.restore.releaseFile();
   await services.backups.discardUnfinished();
   await services.looseFiles.discardAll();
   return services;

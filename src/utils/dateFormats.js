@@ -2,14 +2,13 @@ import { wallClockDate } from './time';
 
 /** Functions that write a moment's own wall clock in the phone's manner. */
 export function createDateFormats({ languageTag, uses24hourClock }) {
+  // The year headers are Gregorian. Hermes on iOS takes a calendar only as part of the locale.
+  const locale = `${languageTag.split('-u-')[0]}-u-ca-gregory`;
+
   function format(options) {
     let formatter; // Slow to build, so built on first use.
     return (when) => {
-      formatter ??= new Intl.DateTimeFormat(languageTag, {
-        ...options,
-        timeZone: 'UTC',
-        calendar: 'gregory', // The year headers are Gregorian.
-      });
+      formatter ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
       return formatter.format(wallClockDate(when));
     };
   }

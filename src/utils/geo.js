@@ -13,17 +13,26 @@ const MAX_LATITUDE = 85;
 
 const onMap = (lat) => Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat));
 
-/** The narrowest box around `points`. Across the date line, `east` is over 180. */
-export function boundsAround(points) {
+/**
+ * The narrowest band of longitudes, at most `widest` degrees, that holds the most points. Across
+ * the date line, `east` is over 180.
+ */
+function busiestBand(points, widest) {
   const lons = Float64Array.from(points, (point) => point.lon).sort();
-  let west = lons[0];
-  let east = lons[lons.length - 1];
-  for (let index = 1; index < lons.length; index += 1) {
-    if (lons[index - 1] + 360 - lons[index] < east - west) {
-      west = lons[index];
-      east = lons[index - 1] + 360;
-    }
+  // Past the last point, the count goes on round the globe.
+  const lonAt = (index) => lons[index % lons.length] + (index < lons.length ? 0 : 360);
+  let best = { count: 0 };
+  for (let first = 0, last = 0; first < lons.length; first += 1) {
+    while (last + 1 < first + lons.length && lonAt(last + 1) - lons[first] <= widest) last += 1;
+    const band = { west: lons[first], east: lonAt(last), count: last - first + 1 };
+    const isNarrower = band.east - band.west < best.east - best.west;
+    if (band.count > best.count || (band.count === best.count && isNarrower)) best = band;
   }
+  return best;
+}
+
+function boundsAround(points, widest) {
+  const { west, east } = busiestBand(points, widest);
   const south = points.reduce((least, point) => Math.min(least, point.lat), 90);
   const north = points.reduce((most, point) => Math.max(most, point.lat), -90);
   return {
@@ -48,16 +57,19 @@ export const unproject = ({ x, y }) => ({
 });
 
 // The share of the view that the points may fill, which leaves room for markers and buttons.
-const FRAME_SHARE = 0.7;
+const FRAME_SHARE = 0.78;
 
-/** The centre and zoom that show all of `points` in a view of the given size. */
+/** The centre and zoom that show all of `points` in a view, or as many as any zoom can. */
 export function cameraFraming(points, { width, height }) {
-  const { west, east, south, north } = boundsAround(points);
+  // A map zooms out only until the world fills its height.
+  const leastZoom = Math.max(0, Math.log2(height / worldSize(0)));
+  const widest = (360 * width * FRAME_SHARE) / worldSize(leastZoom);
+  const { west, east, south, north } = boundsAround(points, widest);
   const topLeft = project({ lat: north, lon: west });
   const bottomRight = project({ lat: south, lon: east });
   const scale = Math.min(width / (bottomRight.x - topLeft.x), height / (bottomRight.y - topLeft.y));
   return {
     ...unproject({ x: (topLeft.x + bottomRight.x) / 2, y: (topLeft.y + bottomRight.y) / 2 }),
-    zoom: Math.max(0, Math.log2((scale * FRAME_SHARE) / worldSize(0))),
+    zoom: Math.max(leastZoom, Math.log2((scale * FRAME_SHARE) / worldSize(0))),
   };
 }

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { useLongTask } from '../../hooks/useLongTask';
 import { useServices } from '../../hooks/useServices';
-import { attempt } from '../../store/toast';
 import BackBar from '../common/BackBar';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
@@ -13,12 +12,7 @@ export default function RestoreScreen() {
   const { restore, device } = useServices();
   const reading = useLongTask();
 
-  useEffect(
-    () => () => {
-      attempt('remove the copy of the backup', device.files.releaseSources);
-    },
-    [device],
-  );
+  useEffect(() => restore.releaseFile, [restore]);
 
   const pick = () =>
     reading.run(async () => {

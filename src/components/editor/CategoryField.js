@@ -1,10 +1,11 @@
 import { useRef } from 'react';
 import { useCategories } from '../../hooks/queries';
-import { GUTTER } from '../../theme';
 import { editCategory } from '../categories/CategorySheet';
 import Chip from '../common/Chip';
 import Field from '../common/Field';
 import Strip from '../common/Strip';
+
+const NARROWEST_STRIP = 304;
 
 export default function CategoryField({ categoryId, onChange }) {
   const { data: categories = [], error } = useCategories();
@@ -16,11 +17,15 @@ export default function CategoryField({ categoryId, onChange }) {
   }
 
   const scrollIntoView = ({ nativeEvent }) =>
-    stripRef.current.scrollTo({ x: nativeEvent.layout.x - 3 * GUTTER, animated: false });
+    stripRef.current.scrollTo({
+      x: Math.max(0, nativeEvent.layout.x + nativeEvent.layout.width - NARROWEST_STRIP),
+      animated: false,
+    });
 
   return (
     <Field label="Category" error={error?.message}>
       <Strip ref={stripRef}>
+        <Chip label="New" aria-label="New category" icon="add" onPress={createCategory} />
         {categories.map(({ id, name, color }) => {
           const selected = id === categoryId;
           return (
@@ -36,7 +41,6 @@ export default function CategoryField({ categoryId, onChange }) {
             />
           );
         })}
-        <Chip label="New category" icon="add" onPress={createCategory} />
       </Strip>
     </Field>
   );

@@ -1,5 +1,4 @@
 import { useImperativeHandle, useState } from 'react';
-import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { themedStyles } from '../../theme';
 import YearHeader, { YEAR_ROW_HEIGHT } from './YearHeader';
@@ -30,18 +29,11 @@ export default function PinnedYear({ ref, headers, onToggle }) {
   if (!header || header.collapsed) return null;
   return (
     <Animated.View testID="pinned-year" style={[styles.pinned, push]}>
-      <View style={styles.backing} />
       <YearHeader header={header} onToggle={onToggle} />
     </Animated.View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  pinned: { position: 'absolute', top: 0, left: 0, right: 0 },
-  backing: {
-    position: 'absolute',
-    width: '100%',
-    height: YEAR_ROW_HEIGHT / 2,
-    backgroundColor: colors.page,
-  },
+  pinned: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.page },
 }));

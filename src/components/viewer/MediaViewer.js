@@ -1,14 +1,14 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useSize } from '../../hooks/useSize';
 import { themedStyles } from '../../theme';
-import Thumbnail from '../common/Thumbnail';
 import AudioArt from './AudioArt';
 import Pager from './Pager';
 import Photo from './Photo';
 import Player from './Player';
+import Poster from './Poster';
 import Unavailable from './Unavailable';
 import ZoomablePhoto from './ZoomablePhoto';
 
@@ -41,15 +41,7 @@ export default function MediaViewer({ items, index, onIndexChange, onEnlarge }) 
     }
     return (
       <>
-        {item.kind === 'audio' ? (
-          <AudioArt />
-        ) : (
-          <Thumbnail
-            item={item}
-            contentFit="contain"
-            style={[StyleSheet.absoluteFill, styles.stage]}
-          />
-        )}
+        {item.kind === 'audio' ? <AudioArt /> : <Poster item={item} contentFit="contain" />}
         {at === index && isFocused && <Player item={item} />}
       </>
     );

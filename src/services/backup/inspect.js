@@ -2,22 +2,23 @@ import { Refusal } from '../../utils/errors';
 import { byId } from '../../utils/lists';
 import { MEDIA_NOUNS } from '../model';
 import { DATA_ENTRY, MANIFEST_ENTRY, checkDataSize, damaged, notABackup } from './format';
+import { trackProgress } from './progress';
 import { validData, validManifest } from './validate';
 import { zipEntries } from './zip';
 
 async function readJson(entry, name) {
   checkDataSize(entry.size);
-  const bytes = new Uint8Array(entry.size);
-  let filled = 0;
-  await entry.unpack((chunk) => {
-    if (filled + chunk.length > bytes.length) throw damaged(`${name} is larger than it claims.`);
-    bytes.set(chunk, filled);
-    filled += chunk.length;
-  }, name);
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const advance = trackProgress(entry.size, {});
+  let text = '';
   try {
-    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+    await entry.unpack((chunk) => {
+      text += decoder.decode(chunk, { stream: true });
+      return advance(chunk.length);
+    }, name);
+    return JSON.parse(text);
   } catch (error) {
-    throw damaged(`${name} is not JSON in UTF-8.`, error);
+    throw error instanceof Refusal ? error : damaged(`${name} is not JSON in UTF-8.`, error);
   }
 }
 

@@ -11,15 +11,18 @@ const stripsOf = (media) =>
 /** The categories that the phone lacks, and the id that each of the backup's has on the phone. */
 function matchCategories(incoming, own) {
   const ownById = byId(own);
-  const ownByName = new Map(own.map((category) => [caselessKey(category.name), category]));
+  const byName = new Map(own.map((category) => [caselessKey(category.name), category]));
   const afterOwn = own.reduce((next, category) => Math.max(next, category.sortIndex + 1), 0);
 
   const categories = [];
   const idOnPhone = new Map();
   for (const category of incoming) {
-    const match = ownById.get(category.id) ?? ownByName.get(caselessKey(category.name));
+    const name = caselessKey(category.name);
+    const match = ownById.get(category.id) ?? byName.get(name);
     idOnPhone.set(category.id, (match ?? category).id);
-    if (!match) categories.push({ ...category, sortIndex: afterOwn + category.sortIndex });
+    if (match) continue;
+    byName.set(name, category);
+    categories.push({ ...category, sortIndex: afterOwn + category.sortIndex });
   }
   return { categories, idOnPhone };
 }

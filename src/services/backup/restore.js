@@ -1,4 +1,5 @@
 import { insertMissing, upsert } from '../../db/rows';
+import { logProblem } from '../../utils/errors';
 import { sumOf } from '../../utils/lists';
 import { categoryRow } from '../categories';
 import { markAdopted } from '../looseFiles';
@@ -101,6 +102,15 @@ export function createRestore({ db, device, looseFiles }) {
       const backup = await inspectBackup(await openSource(uri), device.appVersion);
       const { count } = await db.first('SELECT count(*) AS count FROM moments');
       return { ...backup, momentsOnPhone: count };
+    },
+
+    /** Deletes any copy that was made of the picked file. It may be as large as the library. */
+    releaseFile() {
+      try {
+        device.files.releasePicked();
+      } catch (error) {
+        logProblem('Could not delete the copy of a backup. The next start tries again.', error);
+      }
     },
 
     async replace(backup, watch = {}) {

@@ -2,7 +2,6 @@ import isNewer from 'semver/functions/gt';
 import validVersion from 'semver/functions/valid';
 import { Refusal } from '../../utils/errors';
 import { byId, groupBy } from '../../utils/lists';
-import { caselessKey } from '../../utils/text';
 import { MAX_MEDIA } from '../model';
 import { FORMAT_VERSION, damaged, notABackup } from './format';
 import { dataSchema, manifestSchema } from './schema';
@@ -85,7 +84,6 @@ export function validData(raw, manifest) {
       );
     }
   }
-  checkUnique(data, 'categories', (category) => caselessKey(category.name), 'name');
   checkUnique(data, 'media', (item) => item.fileUri, 'file');
   checkReferences(data, 'moments', 'categoryId', 'categories');
   checkReferences(data, 'moments', 'placeId', 'places');

@@ -51,6 +51,8 @@ async function unpack(entry, write, description) {
   } catch (error) {
     throw writeError ?? damaged(`${description} is not as it was written.`, error);
   }
+  // zip.js reports success when only the last write fails.
+  if (writeError) throw writeError;
 }
 
 /** Yields each file in a zip as `{ name, size, unpack(write, description) }`. */
