@@ -1,7 +1,7 @@
-const fs = require('node:fs');
-const http = require('node:http');
-const path = require('node:path');
-const sirv = require('sirv');
+import fs from 'node:fs';
+import http from 'node:http';
+import path from 'node:path';
+import sirv from 'sirv';
 
 function findChromium() {
   const onPath = process.env.PATH.split(path.delimiter).flatMap((folder) =>
@@ -12,16 +12,14 @@ function findChromium() {
   return found;
 }
 
-const launchOptions = () => ({
+export const launchOptions = () => ({
   executablePath: findChromium(),
   args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'],
 });
 
 /** Serves dist/preview on a free local port. */
-async function servePreview() {
+export async function servePreview() {
   const server = http.createServer(sirv('dist/preview', { single: true }));
   await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
   return { url: `http://127.0.0.1:${server.address().port}`, close: () => server.close() };
 }
-
-module.exports = { launchOptions, servePreview };

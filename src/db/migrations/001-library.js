@@ -37,6 +37,8 @@ CREATE TABLE moments (
   note TEXT NOT NULL CHECK (length(note) <= 5000)
 ) STRICT;
 CREATE INDEX momentsInOrder ON moments (localYear, occurredAt, createdAt, id);
+-- A tenth of the size of the one above, for counting each year at start-up.
+CREATE INDEX momentsByYear ON moments (localYear);
 CREATE INDEX momentsByCategory ON moments (categoryId, localYear, occurredAt, createdAt, id);
 CREATE INDEX momentsByPlace ON moments (placeId, id) WHERE placeId IS NOT NULL;
 

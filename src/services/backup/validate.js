@@ -1,5 +1,5 @@
-import isNewer from 'semver/functions/gt';
-import validVersion from 'semver/functions/valid';
+import isNewer from 'semver/functions/gt.js';
+import validVersion from 'semver/functions/valid.js';
 import { Refusal } from '../../utils/errors';
 import { byId, groupBy } from '../../utils/lists';
 import { MAX_MEDIA } from '../model';
