@@ -13,6 +13,11 @@ const NEEDS_BABEL = [
   'kdbush',
 ];
 
+const inNode = (displayName, folder) => ({
+  displayName,
+  testMatch: [`<rootDir>/test/${folder}/*.test.js`],
+});
+
 const onPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -26,18 +31,14 @@ const onPhone = (platform) => ({
   ],
   // zip.js offers this entry only to `import`, and Babel has made that a `require`.
   moduleNameMapper: { '^@zip.js/(.*)$': '<rootDir>/node_modules/@zip.js/$1' },
-  modulePathIgnorePatterns: ['<rootDir>/dist'],
   fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
 });
 
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    {
-      displayName: 'node',
-      testMatch: ['<rootDir>/test/{utils,network}/*.test.js'],
-      modulePathIgnorePatterns: ['<rootDir>/dist'],
-    },
+    inNode('node', '{utils,network}'),
+    inNode('release', 'release'),
     onPhone('ios'),
     onPhone('android'),
   ],
