@@ -30,6 +30,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* As on a phone, a drag that the pager does not want scrolls the page. */
+      [data-testid='detail'] * {
+        touch-action: pan-y !important;
+      }
       /* A phone draws neither scroll tracks nor a ring around the field being typed in. */
       * {
         scrollbar-width: none;

@@ -52,6 +52,7 @@ export const files = {
   cache: folder,
   freeSpace: () => null,
   releasePicked() {},
+  removeTemporary: (uri) => URL.revokeObjectURL(uri),
 
   async openSource(uri) {
     const blob = await blobAt(uri);

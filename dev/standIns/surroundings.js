@@ -1,3 +1,4 @@
+import { Offline } from '../../src/utils/errors';
 import { fold, queryWords } from '../../src/utils/text';
 import { nowIso } from '../../src/utils/time';
 import { delay } from '../../src/utils/waiting';
@@ -32,6 +33,7 @@ export const location = {
 
 export const placeService = {
   async search(text) {
+    if (!(await network.isOnline())) throw new Offline();
     await delay(ANSWER_MS);
     return known.filter((place) =>
       queryWords(text).every((word) => fold(place.formattedAddress).includes(word)),

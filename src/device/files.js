@@ -4,6 +4,8 @@ import { logProblem } from '../utils/errors';
 
 const pickedCopy = () => new File(Paths.cache, 'picked-backup.zip');
 
+const isTemporary = (uri) => uri.startsWith(Paths.cache.uri);
+
 function deleteIfThere(file) {
   if (file.exists) file.delete();
 }
@@ -35,7 +37,7 @@ function folder(root) {
     /** Pickers and recorders leave their own copy in the cache. Moving that needs no more space. */
     async takeIn(uri, path) {
       const source = new File(uri);
-      if (uri.startsWith(Paths.cache.uri)) await source.move(fileReadyFor(path));
+      if (isTemporary(uri)) await source.move(fileReadyFor(path));
       else await source.copy(fileReadyFor(path));
     },
 
@@ -92,6 +94,10 @@ export const files = {
   freeSpace: () => Paths.availableDiskSpace,
 
   releasePicked: () => deleteIfThere(pickedCopy()),
+
+  removeTemporary(uri) {
+    if (isTemporary(uri)) deleteIfThere(new File(uri));
+  },
 
   openSource(uri) {
     const file = new File(uri);

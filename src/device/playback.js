@@ -14,6 +14,7 @@ export function useAudioPlayback(uri) {
   return {
     playing: status.playing && !status.didJustFinish,
     positionMs: status.currentTime * 1000,
+    measuredMs: status.duration * 1000,
     failed: Boolean(status.error),
     async play() {
       await setAudioSession({ allowsRecording: false });
@@ -30,10 +31,11 @@ export function useVideoPlayback(uri) {
   });
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: false });
   const { currentTime } = useEvent(player, 'timeUpdate', { currentTime: 0 });
-  const { status } = useEvent(player, 'statusChange', { status: 'idle' });
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
   return {
     playing: isPlaying,
     positionMs: currentTime * 1000,
+    measuredMs: player.duration * 1000,
     failed: status === 'error',
     play: () => player.play(),
     pause: () => player.pause(),

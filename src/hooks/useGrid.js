@@ -24,5 +24,5 @@ export function useGrid() {
     if (query.hasNextPage) query.fetchNextPage({ cancelRefetch: false });
   }
 
-  return { query, category, choose, showMore };
+  return { query, category, filter, choose, showMore };
 }

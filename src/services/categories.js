@@ -3,7 +3,7 @@ import { Refusal } from '../utils/errors';
 import { caselessKey, fold } from '../utils/text';
 import { nowIso } from '../utils/time';
 import { noteChanged } from './backup/changes';
-import { categoryName } from './model';
+import { UNCATEGORISED, categoryName } from './model';
 import { deleteMoments } from './moments';
 
 export const categoryRow = (category) => ({
@@ -15,10 +15,10 @@ export const categoryRow = (category) => ({
 async function availableName(sql, typed, id) {
   const { data: name, error } = categoryName.safeParse(typed);
   if (error) throw new Refusal(error.issues[0].message);
-  const namesake = await sql.first('SELECT name FROM categories WHERE nameKey = ? AND id <> ?', [
-    caselessKey(name),
-    id,
-  ]);
+  const others = await sql.all('SELECT name FROM categories WHERE id <> ?', [id]);
+  const namesake = [...others, UNCATEGORISED].find(
+    (other) => caselessKey(other.name) === caselessKey(name),
+  );
   if (namesake) throw new Refusal(`You already have a category called “${namesake.name}”.`);
   return name;
 }

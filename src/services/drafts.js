@@ -3,32 +3,19 @@ import { pathsOf } from './looseFiles';
 
 export const deleteDraft = (sql) => sql.run('DELETE FROM draft');
 
-export function draftOf({ id, title, note, occurredAt, tzOffsetMin, categoryId, place, media }) {
-  return {
-    id,
-    isNew: false,
-    title,
-    note,
-    occurredAt,
-    tzOffsetMin,
-    categoryId,
-    place,
-    media,
-    removedMediaIds: [],
-  };
+/** A draft's values as the moments table holds them. */
+export function columnsOf({ title, note, occurredAt, tzOffsetMin, categoryId, place }) {
+  return { title, note, occurredAt, tzOffsetMin, categoryId, placeId: place?.id ?? null };
+}
+
+export function draftOf(moment) {
+  const { category, placeId, ...fields } = moment;
+  return { ...fields, isNew: false, startedFrom: columnsOf(moment), removedMediaIds: [] };
 }
 
 /** Equal for drafts that the keeper would call the same. A place's late name is no edit. */
 export const fingerprint = (draft) =>
-  JSON.stringify([
-    draft.title,
-    draft.note,
-    draft.occurredAt,
-    draft.tzOffsetMin,
-    draft.categoryId,
-    draft.place?.id,
-    draft.media.map((item) => item.id),
-  ]);
+  JSON.stringify([columnsOf(draft), draft.media.map((item) => item.id)]);
 
 /** The earliest photo's own time and position, where the draft does not have them already. */
 export function photoOffers(draft) {
@@ -58,6 +45,7 @@ export function createDrafts({ db, device, looseFiles }) {
     blank: (categoryId = null) => ({
       id: device.newId(),
       isNew: true,
+      startedFrom: {},
       title: '',
       note: '',
       ...whenOnPhone(Date.now()),

@@ -1,4 +1,4 @@
-import { inOrder, matching } from './filter';
+import { EVERYTHING, inOrder, matching } from './filter';
 
 const TILES_PER_PAGE = 60;
 
@@ -33,10 +33,17 @@ export function createGrid({ db }) {
       return { tiles, next: tiles.length === TILES_PER_PAGE ? tiles.at(-1) : null };
     },
 
-    /** How many photos and videos there are in all. */
-    counts: () =>
-      db.first(`
-        SELECT (SELECT count(*) FROM media WHERE kind = 'photo') AS photos,
-               (SELECT count(*) FROM media WHERE kind = 'video') AS videos`),
+    counts(filter) {
+      const { where, params } = matching(filter);
+      // Unfiltered, the index on kind answers by itself, many times faster.
+      const source =
+        where === EVERYTHING ? 'media' : 'moments AS m CROSS JOIN media ON momentId = m.id';
+      const countOf = (kind) =>
+        `(SELECT count(*) FROM ${source} WHERE ${where} AND kind = '${kind}')`;
+      return db.first(`SELECT ${countOf('photo')} AS photos, ${countOf('video')} AS videos`, [
+        ...params,
+        ...params,
+      ]);
+    },
   };
 }

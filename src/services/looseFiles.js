@@ -21,7 +21,8 @@ export const markLoose = (sql, paths) =>
     JSON.stringify(paths),
   ]);
 
-export const markAdopted = (sql, paths) =>
+/** For files that a row has adopted, or that are gone. */
+export const unmarkLoose = (sql, paths) =>
   sql.run(`DELETE FROM looseFiles WHERE path IN ${JSON_LIST}`, [JSON.stringify(paths)]);
 
 export function createLooseFiles({ db, device }) {
@@ -31,7 +32,7 @@ export function createLooseFiles({ db, device }) {
       const paths = (await db.all(query, params)).map((row) => row.path);
       for (const batch of chunk(paths, DELETES_PER_BATCH)) {
         await Promise.all(batch.map((path) => device.files.documents.remove(path)));
-        await db.write((sql) => markAdopted(sql, batch));
+        await db.write((sql) => unmarkLoose(sql, batch));
       }
     } catch (error) {
       logProblem('Could not delete loose files.', error);

@@ -1,4 +1,4 @@
-import { Refusal } from '../utils/errors';
+import { Refusal, logProblem } from '../utils/errors';
 import { sumOf } from '../utils/lists';
 import { MINUTE_MS, nowIso } from '../utils/time';
 import { MAX_VIDEO_MS } from './model';
@@ -49,6 +49,15 @@ export function createMedia({ db, device, looseFiles }) {
           createdAt: nowIso(),
         };
       });
+    },
+
+    /** Deletes the picker's own copy of a file, if that is still there. */
+    release({ uri }) {
+      try {
+        device.files.removeTemporary(uri);
+      } catch (error) {
+        logProblem('Could not delete a temporary file, so the system will.', error);
+      }
     },
 
     /** Bytes used, by what uses them, and in all. */

@@ -5,10 +5,13 @@ import { fold } from '../utils/text';
 import { nowAfter, nowIso } from '../utils/time';
 import { noteChanged } from './backup/changes';
 import { readCards } from './cards';
-import { deleteDraft } from './drafts';
-import { markAdopted, markLoose, pathsOf } from './looseFiles';
+import { columnsOf, deleteDraft } from './drafts';
+import { unmarkLoose, markLoose, pathsOf } from './looseFiles';
 import { MAX_MEDIA, momentText } from './model';
-import { deleteUnusedPlaces, placeRow } from './places';
+import { PLACE_COLUMNS, deleteUnusedPlaces, placeRow } from './places';
+
+export const MOMENT_COLUMNS =
+  'id, title, note, occurredAt, tzOffsetMin, categoryId, placeId, createdAt, updatedAt';
 
 export const momentRow = (moment) => ({
   ...moment,
@@ -19,20 +22,14 @@ const readMedia = (sql, momentId) =>
   sql.all('SELECT * FROM media WHERE momentId = ? ORDER BY position', [momentId]);
 
 async function readMoment(sql, id) {
-  const moment = await sql.first(
-    'SELECT id, title, note, occurredAt, tzOffsetMin, categoryId, placeId FROM moments WHERE id = ?',
-    [id],
-  );
+  const moment = await sql.first(`SELECT ${MOMENT_COLUMNS} FROM moments WHERE id = ?`, [id]);
   if (!moment) return null;
   return {
     ...moment,
     category: await sql.first('SELECT id, name, color, icon FROM categories WHERE id = ?', [
       moment.categoryId,
     ]),
-    place: await sql.first(
-      'SELECT id, name, formattedAddress, lat, lon, source, country FROM places WHERE id = ?',
-      [moment.placeId],
-    ),
+    place: await sql.first(`SELECT ${PLACE_COLUMNS} FROM places WHERE id = ?`, [moment.placeId]),
     media: await readMedia(sql, id),
   };
 }
@@ -63,23 +60,21 @@ export async function deleteMoments(sql, ids) {
 }
 
 async function writeMoment(sql, draft) {
-  const { id, occurredAt, tzOffsetMin, place } = draft;
-  const before = await sql.first('SELECT placeId, createdAt, updatedAt FROM moments WHERE id = ?', [
-    id,
-  ]);
+  const { id, place, startedFrom } = draft;
+  const before = await sql.first(`SELECT ${MOMENT_COLUMNS} FROM moments WHERE id = ?`, [id]);
   const category = await sql.first('SELECT id FROM categories WHERE id = ?', [draft.categoryId]);
-
-  if (place) await insertMissing(sql, 'places', [placeRow(place)]);
-  const moment = {
+  const entered = columnsOf({
+    ...draft,
     ...momentText.parse(draft),
-    id,
-    occurredAt,
-    tzOffsetMin,
     categoryId: category?.id ?? null,
-    placeId: place?.id ?? null,
-    createdAt: before?.createdAt ?? nowIso(),
-    updatedAt: before ? nowAfter(before.updatedAt) : nowIso(),
-  };
+  });
+  // A merge may have updated the moment while its draft waited. What was not edited stays so.
+  const edits = Object.entries(entered).filter(([column, value]) => value !== startedFrom[column]);
+  const moment = before
+    ? { ...before, ...Object.fromEntries(edits), updatedAt: nowAfter(before.updatedAt) }
+    : { ...entered, id, createdAt: nowIso(), updatedAt: nowIso() };
+
+  if (place?.id === moment.placeId) await insertMissing(sql, 'places', [placeRow(place)]);
   await upsert(sql, 'moments', [momentRow(moment)]);
   if (before) await deleteUnusedPlaces(sql, [before.placeId]);
   await noteChanged(sql, 'moment', [id]);
@@ -103,7 +98,7 @@ async function writeMedia(sql, draft) {
     'media',
     strip.map((item, position) => ({ ...item, momentId: draft.id, position })),
   );
-  await markAdopted(sql, pathsOf(strip));
+  await unmarkLoose(sql, pathsOf(strip));
 }
 
 export function createMoments({ db, looseFiles }) {

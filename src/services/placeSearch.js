@@ -1,5 +1,6 @@
-import { Offline, Refusal } from '../utils/errors';
+import { Refusal } from '../utils/errors';
 import { fold, queryWords } from '../utils/text';
+import { PLACE_COLUMNS } from './places';
 import { readSettings, writeSettings } from './settings';
 
 const MAX_SUGGESTIONS = 12;
@@ -18,7 +19,7 @@ export function createPlaceSearch({ db, device, placeService }) {
     async suggest(text) {
       const words = queryWords(text);
       const saved = await db.all(
-        `SELECT id, name, formattedAddress, lat, lon, source, country FROM places
+        `SELECT ${PLACE_COLUMNS} FROM places
          WHERE ${words.map(() => 'instr(searchText, ?)').join(' AND ') || 'TRUE'}
          ORDER BY rowid DESC LIMIT 200`,
         words,
@@ -32,7 +33,6 @@ export function createPlaceSearch({ db, device, placeService }) {
 
     /** Asks the place server. Throws Offline if it cannot be reached. */
     async search(text) {
-      if (!(await device.network.isOnline())) throw new Offline();
       const results = await placeService.search(text.trim());
       const places = results.map((result) => ({ ...result, id: device.newId(), source: 'search' }));
       places.forEach((place) => earlierResults.set(identity(place), place));

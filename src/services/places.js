@@ -6,6 +6,8 @@ import { withDeadline } from '../utils/waiting';
 
 const GPS_TIMEOUT_MS = 15_000;
 
+export const PLACE_COLUMNS = 'id, name, formattedAddress, lat, lon, source, country';
+
 export const placeRow = (place) => ({ ...place, searchText: fold(place.name) });
 
 /** Deletes those of the places that no moment uses any more. */
@@ -16,7 +18,23 @@ export const deleteUnusedPlaces = (sql, ids) =>
     [JSON.stringify(ids)],
   );
 
-const isUnnamed = (place) => place?.source === 'gps' && place.name === coordinateName(place);
+export const isUnnamed = (place) => place?.source === 'gps' && place.name === coordinateName(place);
+
+/** The only change that a place ever sees: from its coordinates to a name. */
+export function storeName(sql, named) {
+  const { id, name, searchText, formattedAddress, country } = placeRow(named);
+  return sql.run(
+    `UPDATE places SET name = ?, searchText = ?, formattedAddress = ?, country = ?
+     WHERE id = ? AND name = ?`,
+    [name, searchText, formattedAddress, country, id, coordinateName(named)],
+  );
+}
+
+const notLocated = (reason, cause) =>
+  new Refusal('Could not find where you are', {
+    detail: `${reason} You can search for the place instead.`,
+    cause,
+  });
 
 export function createPlaces({ db, device, placeService }) {
   const atPosition = ({ lat, lon }) => ({
@@ -50,12 +68,13 @@ export function createPlaces({ db, device, placeService }) {
           detail: 'Switch it on in the phone’s settings and try again, or search for the place.',
         });
       }
-      const position = await withDeadline(device.location.position(), GPS_TIMEOUT_MS);
-      if (!position) {
-        throw new Refusal('Could not find where you are', {
-          detail: `There was no GPS fix within ${GPS_TIMEOUT_MS / 1000} seconds. You can search for the place instead.`,
-        });
-      }
+      const position = await withDeadline(device.location.position(), GPS_TIMEOUT_MS).catch(
+        (error) => {
+          throw notLocated('The phone has no position to give just now.', error);
+        },
+      );
+      if (!position)
+        throw notLocated(`There was no GPS fix within ${GPS_TIMEOUT_MS / 1000} seconds.`);
       return atPosition(position);
     },
 
@@ -64,14 +83,9 @@ export function createPlaces({ db, device, placeService }) {
       const found = isUnnamed(place) && (await lookUp(place));
       if (!found) return;
       const { name, formattedAddress, country } = found;
-      onNamed({ ...place, name, formattedAddress, country });
-      await db.change((sql) =>
-        sql.run(
-          `UPDATE places SET name = ?, searchText = ?, formattedAddress = ?, country = ?
-           WHERE id = ? AND name = ?`,
-          [name, fold(name), formattedAddress, country, place.id, place.name],
-        ),
-      );
+      const named = { ...place, name, formattedAddress, country };
+      onNamed(named);
+      await db.change((sql) => storeName(sql, named));
     },
   };
 }

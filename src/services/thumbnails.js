@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { logProblem } from '../utils/errors';
-import { markAdopted } from './looseFiles';
+import { unmarkLoose } from './looseFiles';
 
 export function createThumbnails({ db, device, looseFiles }) {
   const { documents } = device.files;
@@ -34,7 +34,7 @@ export function createThumbnails({ db, device, looseFiles }) {
         'UPDATE media SET thumbUri = ? WHERE id = ? AND fileUri = ?',
         [thumbUri, id, item.fileUri],
       );
-      if (changes > 0) await markAdopted(sql, [thumbUri]);
+      if (changes > 0) await unmarkLoose(sql, [thumbUri]);
     });
     // Still loose if the item was deleted meanwhile.
     await looseFiles.discard([thumbUri]);

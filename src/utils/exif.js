@@ -13,6 +13,7 @@ function offsetMinutes(text) {
 /** When the photo was taken, or null. A camera whose clock was never set writes zeros. */
 export function exifWhen(exif) {
   const [, year, month, day, time] = DATE_TIME.exec(exif.DateTimeOriginal) ?? [];
+  if (!year) return null;
   const date = `${year}-${month}-${day}`;
   const wallClock = `${date}T${time}`;
   if (date < FIRST_DAY || date > LAST_DAY || Number.isNaN(Date.parse(`${wallClock}Z`))) return null;

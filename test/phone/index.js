@@ -15,8 +15,9 @@ const factorySettings = () => ({
   nextPicked: [],
   pendingPicked: null,
   nextDocument: null,
-  cameraResult: null,
+  slowPicker: null,
   slowCopy: null,
+  slowDatabase: null,
   // What the app did with it.
   asked: [],
   shared: [],

@@ -2,13 +2,14 @@ import { Platform, View } from 'react-native';
 import { permission, phone } from '.';
 
 async function answer() {
+  await phone.slowPicker;
   const assets = phone.nextPicked.splice(0);
   return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
 }
 
 export const imagePicker = {
   launchImageLibraryAsync: answer,
-  launchCameraAsync: () => phone.cameraResult ?? answer(),
+  launchCameraAsync: answer,
   requestCameraPermissionsAsync: permission('camera'),
   async getPendingResultAsync() {
     const assets = phone.pendingPicked;

@@ -48,6 +48,7 @@ function createPlayer({ uri }) {
     content: phone.files.get(uri).toString(),
     playing: false,
     currentTime: 0,
+    duration: 30,
     play: () => setPlaying(true),
     pause: () => setPlaying(false),
     seekTo: async (seconds) => Object.assign(player, { currentTime: seconds }),

@@ -17,6 +17,7 @@ export async function openDatabaseAsync() {
   if (await database.isInTransactionAsync()) await database.execAsync('ROLLBACK');
 
   const stepped = (method) => async (sql, params) => {
+    await phone.slowDatabase;
     step({ needsSpace: !/^\s*(SELECT|ROLLBACK|PRAGMA)/.test(sql) });
     return database[method](sql, params);
   };

@@ -1,9 +1,20 @@
 import { screen } from 'expo-router/testing-library';
 import { CACHE, DOCUMENTS, filesIn, phone } from '../phone';
-import { button, chooseBackup, doubleTap, launch, picturesIn, tap, type } from '../support/app';
+import {
+  button,
+  chooseBackup,
+  doubleTap,
+  happen,
+  launch,
+  pass,
+  picturesIn,
+  press,
+  tap,
+  type,
+} from '../support/app';
 import { backupFixture } from '../support/backups';
 import { allowWarnings } from '../support/console';
-import { given, photo, rowsOf } from '../support/library';
+import { deferred, given, photo, rowsOf } from '../support/library';
 
 describe('Create backup', () => {
   beforeEach(async () => {
@@ -16,6 +27,30 @@ describe('Create backup', () => {
     expect(phone.shared).toMatchObject([
       { name: expect.stringMatching(/^heartwood-[\d-]{10}\.zip$/), mimeType: 'application/zip' },
     ]);
+  });
+
+  describe('while it runs', () => {
+    beforeEach(async () => {
+      phone.slowDatabase = deferred();
+      await tap('Create backup');
+    });
+
+    test('shows progress and keeps the screen awake', () => {
+      expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+      expect(phone.keptAwake).toBe(true);
+    });
+
+    test('cannot be left, so nothing is edited meanwhile', async () => {
+      await tap('Back');
+      expect(screen).toHavePathname('/backup');
+    });
+
+    test('can be cancelled, which leaves no file', async () => {
+      await tap('Cancel');
+      await happen(phone.slowDatabase.resolve);
+      expect(screen).toHavePathname('/settings');
+      expect([filesIn(CACHE), phone.shared]).toEqual([[], []]);
+    });
   });
 
   test('offers to share the file again', async () => {
@@ -81,6 +116,16 @@ describe('Restore', () => {
     expect(screen.getByText(/erases the 3 moments on this phone/)).toBeOnTheScreen();
     await tap('Cancel');
     expect(await rowsOf('moments')).toHaveLength(3);
+  });
+
+  test('does not take a double tap on "Replace all" for its confirmation', async () => {
+    await given({ title: 'Precious' });
+    await launch();
+    await chooseBackup(await backupFixture());
+    press(button('Replace all'), { pageX: 120, pageY: 530 });
+    await pass(130);
+    await happen(() => press(button('Erase and replace'), { pageX: 122, pageY: 531 }));
+    expect(await rowsOf('moments')).toMatchObject([{ title: 'Precious' }]);
   });
 
   test.each(['downloads', 'cloud'])(

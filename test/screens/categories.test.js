@@ -76,6 +76,16 @@ describe('with some', () => {
     expect([listed('year-header'), titles()]).toEqual([['2025, 1 moment'], [title]]);
   });
 
+  test('a moment saved from the grid does not undo a later tap on a category', async () => {
+    await tap('Grid', 'tab');
+    await tap('New moment');
+    await type('Title', 'Elsewhere');
+    await tap('Save');
+    await tap('Categories', 'tab');
+    await tap('Travel, 1 moment');
+    expect(titles()).toEqual(['Hike']);
+  });
+
   test('"Show all" leaves a category’s timeline', async () => {
     await tap('Travel, 1 moment');
     await tap('Show all');

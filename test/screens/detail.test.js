@@ -59,6 +59,11 @@ test('a recording can seek', async () => {
   expect(screen.getByText('0:04 / 0:48')).toBeOnTheScreen();
 });
 
+test('a video that the picker could not measure takes the player’s length', async () => {
+  await openDetail({ media: [video('film', null)] });
+  expect(screen.getByText('0:00 / 0:30')).toBeOnTheScreen();
+});
+
 test('the item in view is the one shared, and once on a double tap', async () => {
   await openDetail({ media: [photo(), video('film')] });
   await tap('1 of 2. Show the next');

@@ -31,6 +31,15 @@ describe('saving', () => {
     expect(titles()).toEqual(['Once']);
   });
 
+  test('waits for a picker that is still handing over', async () => {
+    await openNewMoment('Patient');
+    phone.slowPicker = deferred();
+    await pick(pickedPhoto('late'));
+    await tap('Save');
+    await happen(phone.slowPicker.resolve);
+    expect(picturesIn(button('Patient'))).toEqual(['late at 1080']);
+  });
+
   test('is felt', async () => {
     await openNewMoment('Felt');
     await tap('Save');
@@ -133,9 +142,10 @@ describe('after a kill', () => {
   });
 });
 
-test('a photo taken while the app was destroyed joins the draft', async () => {
-  await openNewMoment('Behind the camera');
-  phone.cameraResult = deferred();
+test('a photo taken while the app was destroyed joins the moment being edited', async () => {
+  const { ids } = await given({ title: 'Behind the camera' });
+  await launch({ url: `/editor?id=${ids[0]}` });
+  phone.slowPicker = deferred();
   await tap('Take photo/video');
   await tap('Take a photo');
   phone.pendingPicked = [pickedPhoto('rescued')];

@@ -28,6 +28,11 @@ test.each([
   expect(titles('tile')).toEqual(left);
 });
 
+test('the counts follow the filter', async () => {
+  await tap('Travel', 'radio');
+  expect(screen.getByText('1 photo · 0 videos')).toBeOnTheScreen();
+});
+
 test('a tile opens full screen, swipes on through the grid, and links to its moment', async () => {
   await tap('Hike, photo');
   await swipeToNext();

@@ -55,6 +55,13 @@ test('a tap on a cluster that cannot split lists it, newest first', async () => 
   expect(titles('moment-row')).toEqual(['Newer', 'Older']);
 });
 
+test('the preview closes when its moment loses its place', async () => {
+  await openMap({ title: 'Aurora', place: REINE }, { place: LISBON });
+  for (const name of ['Aurora', /^Aurora, Sunday/, 'Edit', 'Clear', 'Save', 'Back'])
+    await tap(name);
+  expect(titles('moment-row')).toEqual([]);
+});
+
 test('fewer than 100 markers are mounted, however many the map reports', async () => {
   const spread = Array.from({ length: 120 }, (_, index) => ({
     place: { ...LISBON, lon: index / 4 },

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import { DOCUMENTS, phone } from '../phone';
+import { nowPlaying } from '../phone/sound';
 import {
   HIDDEN_TOO,
   button,
@@ -11,6 +12,7 @@ import {
   openNewMoment,
   pick,
   picturesIn,
+  restart,
   startRecording,
   tap,
 } from '../support/app';
@@ -18,6 +20,7 @@ import {
   contentOf,
   deferred,
   given,
+  mediaOf,
   photo,
   pickedPhoto,
   pickedVideo,
@@ -60,6 +63,32 @@ test('another item can become the cover', async () => {
   await tap('Make it the cover');
   await tap('Save');
   expect(picturesIn(button('Covered'))).toEqual(['second at 1080']);
+});
+
+test('a removal can be undone', async () => {
+  const services = await given({ media: [photo('first'), photo('second')] });
+  await launch({ url: `/editor?id=${services.ids[0]}` });
+  await pick(pickedPhoto('third'));
+  await tap('Remove photo 1');
+  await tap('Removed the photo. Undo');
+  await tap('Save');
+  expect(await mediaOf(services, services.ids[0])).toEqual(['first', 'second', 'third']);
+});
+
+test('an item can be played before it is saved', async () => {
+  await openNewMoment();
+  await pick(pickedVideo('take one'));
+  await tap('Options for video 1');
+  await tap('Play video');
+  expect(nowPlaying()).toEqual(['take one']);
+});
+
+test('after a kill, the draft says what had not been copied yet', async () => {
+  await openNewMoment('Interrupted');
+  phone.slowCopy = deferred();
+  await pick(pickedPhoto(), pickedPhoto());
+  await restart();
+  expect(screen.getByText(/2 items had not been copied yet/)).toBeOnTheScreen();
 });
 
 test('an item added and removed again leaves no file after Cancel', async () => {

@@ -77,6 +77,14 @@ describe('the current location', () => {
     expect(screen.getByText('Reine')).toBeOnTheScreen();
   });
 
+  test('is not dropped by Save without a question', async () => {
+    phone.position = deferred();
+    await openNewMoment('Hasty');
+    await tap('Use current location');
+    await tap('Save');
+    expect(screen.getByRole('heading')).toHaveTextContent('Still finding where you are');
+  });
+
   test('can be cleared', async () => {
     await openNewMoment('Nowhere');
     await tap('Use current location');

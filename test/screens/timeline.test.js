@@ -84,6 +84,17 @@ test('a moment saved deep in the history is brought into view', async () => {
   expect(titles()).toContain('Long ago');
 });
 
+test('a timeline that was emptied after opening midway shows a new moment', async () => {
+  const { moments, ids } = await given({ at: '2199-01-01T10:00' });
+  await openNewMoment('Second');
+  await tap('Save');
+  await moments.remove(ids[0]);
+  for (const name of ['Second', 'Delete', 'Delete moment', 'New moment']) await tap(name);
+  await type('Title', 'Fresh start');
+  await tap('Save');
+  expect(titles()).toEqual(['Fresh start']);
+});
+
 test('scrolling reaches the oldest year, and pins its header', async () => {
   await givenMany(100);
   await launch();

@@ -28,6 +28,7 @@ test('names that differ by an accent are different', async () => {
 });
 
 test.each([
+  ['uncategorised', 'You already have a category called “Uncategorised”.'],
   ['  ', 'Give this category a name.'],
   ['x'.repeat(41), 'A name can have up to 40 characters. This one has 41.'],
 ])('the name "%s" is refused', async (name, message) => {

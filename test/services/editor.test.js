@@ -72,8 +72,8 @@ describe('attaching', () => {
     expect(contentOf((await rowsOf('media'))[0].thumbUri)).toBe(thumbnail);
   });
 
-  test('nothing is left in the cache', async () => {
-    await given({ media: [photo(), video()] });
+  test('nothing is left in the cache, not even of what was refused', async () => {
+    await given({ media: [photo(), video(), video('too long', 700_000)] });
     expect(filesIn(CACHE)).toEqual([]);
   });
 
@@ -101,10 +101,12 @@ describe('attaching', () => {
     expect(await saveAndRead()).toHaveLength(30);
   });
 
-  test('an original is kept even if no thumbnail can be made', async () => {
+  test('an original that gives no thumbnail is named, but kept', async () => {
     allowWarnings(/Could not make a thumbnail/);
     const { editor, saveAndRead } = await newMoment();
-    await editor.attach([video('corrupt')]);
+    expect(await editor.attach([video('corrupt')])).toEqual([
+      'Added corrupt.mp4, but could not make a preview of it.',
+    ]);
     expect(await saveAndRead()).toEqual(['corrupt']);
   });
 
@@ -155,6 +157,13 @@ describe('editing', () => {
   test('cancelling deletes what was added and keeps what was removed', async () => {
     await (await swapPhoto()).discard();
     expect(storedFiles().map(contentOf)).toEqual(['old', 'old at 1080']);
+  });
+
+  test('saving without a change is no edit', async () => {
+    const services = await given({});
+    const before = await rowsOf('moments');
+    await (await editorOn(services, services.ids[0])).save();
+    expect(await rowsOf('moments')).toEqual(before);
   });
 
   test('a thumbnail made while the editor is open is kept', async () => {

@@ -64,16 +64,18 @@ export async function restart() {
 
 export const button = (name) => screen.getByRole('button', { name });
 
+export const press = (target, spot = {}) => fireEvent.press(target, { nativeEvent: spot });
+
 export async function tap(name, role = 'button') {
   const target = screen.getByRole(role, { name });
-  await happen(() => fireEvent.press(target));
+  await happen(() => press(target));
 }
 
 export async function doubleTap(name) {
   const target = button(name);
   await happen(() => {
-    fireEvent.press(target);
-    fireEvent.press(target);
+    press(target);
+    press(target);
   });
 }
 

@@ -1,6 +1,7 @@
 import { useServices } from '../../hooks/useServices';
 import { attempt } from '../../store/toast';
 import { formatBytes } from '../../utils/quantities';
+import Field from '../common/Field';
 import Group from '../common/Group';
 import Row from '../common/Row';
 
@@ -8,20 +9,24 @@ import Row from '../common/Row';
 export default function BackupFile({ file }) {
   const { backups } = useServices();
   return (
-    <Group>
-      <Row
-        icon="share-outline"
-        title="Share it again"
-        detail={file.name}
-        onPress={() => attempt('share the backup', backups.share)}
-      />
-      <Row
-        icon="trash-outline"
-        title="Remove it from this phone"
-        detail={`Frees ${formatBytes(file.bytes)}. Your moments stay.`}
-        mark={null}
-        onPress={() => attempt('remove the file', backups.removeFile)}
-      />
-    </Group>
+    <Field label="The backup file">
+      <Group>
+        <Row
+          icon="share-outline"
+          title={
+            file.predatesRestore ? 'Share the backup from before the restore' : 'Share it again'
+          }
+          detail={file.name}
+          onPress={() => attempt('share the backup', backups.share)}
+        />
+        <Row
+          icon="trash-outline"
+          title="Remove it from this phone"
+          detail={`Frees ${formatBytes(file.bytes)}. Your moments stay.`}
+          mark={null}
+          onPress={() => attempt('remove the file', backups.removeFile)}
+        />
+      </Group>
+    </Field>
   );
 }

@@ -18,7 +18,10 @@ export default function ChosenBackup({ backup, onPickAnother }) {
   async function replace() {
     const sure = await confirm({
       title: 'Replace everything?',
-      body: `This erases the ${counted(backup.momentsOnPhone, 'moment')} on this phone, and all media and categories, and puts the backup in their place. It cannot be undone.`,
+      body:
+        backup.momentsOnPhone === 0
+          ? 'There are no moments on this phone to erase. The backup’s categories and settings take the place of any here.'
+          : `This erases the ${counted(backup.momentsOnPhone, 'moment')} on this phone, and all media and categories, and puts the backup in their place. It cannot be undone.`,
       action: 'Erase and replace',
     });
     if (sure) await start('replace');

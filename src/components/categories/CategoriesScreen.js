@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { useScreenQuery } from '../../hooks/queries';
 import { UNCATEGORISED } from '../../services/model';
 import { counted } from '../../utils/quantities';
@@ -21,6 +22,8 @@ async function readCategories({ categories }) {
 export default function CategoriesScreen() {
   const query = useScreenQuery(['categories with counts'], readCategories);
   const [reordering, setReordering] = useState(false);
+  // On iOS a sortable list can stick once its tab has been away.
+  useFocusEffect(useCallback(() => () => setReordering(false), []));
   const categories = query.data?.categories ?? [];
   const create = () => editCategory({ others: categories });
 

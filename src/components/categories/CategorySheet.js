@@ -56,7 +56,7 @@ function CategorySheet({ category, others, close }) {
 
   const buttons = (
     <ButtonPair>
-      <Button kind="secondary" label="Cancel" onPress={close} />
+      <Button kind="secondary" label="Cancel" onPress={dismiss} />
       <Button label={category ? 'Save' : 'Create'} onPress={save} />
     </ButtonPair>
   );

@@ -48,7 +48,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     gap: 8,
   },
-  small: { minHeight: TOUCH, gap: 6 },
+  small: { minHeight: TOUCH, minWidth: 74, paddingHorizontal: 14, gap: 6 },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.outline },
   danger: { backgroundColor: colors.danger },

@@ -48,13 +48,13 @@ function Dialog({ icon, title, body, answers, dismissLabel = 'Cancel', close }) 
           <Text variant="detail" color="muted" centered>
             {body}
           </Text>
-          <View style={styles.answers}>
-            {answers.map(({ label, kind, value }) => (
-              <Button key={label} label={label} kind={kind} onPress={() => close(value)} />
-            ))}
-            <Button label={dismissLabel} kind="secondary" onPress={dismiss} />
-          </View>
         </ScrollView>
+        <View style={styles.answers}>
+          {answers.map(({ label, kind, value }) => (
+            <Button key={label} label={label} kind={kind} onPress={() => close(value)} />
+          ))}
+          <Button label={dismissLabel} kind="secondary" onPress={dismiss} />
+        </View>
       </Animated.View>
     </View>
   );
@@ -66,7 +66,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 24,
-    paddingVertical: 60,
+    paddingVertical: 40,
   },
   dialog: {
     ...cardSurface(colors),
@@ -75,6 +75,6 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: 360,
     borderRadius: RADII.sheet,
   },
-  content: { padding: 24, alignItems: 'center', gap: 10 },
-  answers: { alignSelf: 'stretch', marginTop: 10, gap: 8 },
+  content: { padding: 24, paddingBottom: 8, alignItems: 'center', gap: 10 },
+  answers: { padding: 24, paddingTop: 12, gap: 8 },
 }));

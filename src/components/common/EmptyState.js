@@ -1,15 +1,25 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { LIST_END_SPACE } from '../../theme';
 import IconDisc from './IconDisc';
 import Rings from './Rings';
 import Text from './Text';
 
+const SHORT_SCREEN = 660;
+
 /** A message that fills the screen under the rings or an `icon`, with what to do as children. */
 export default function EmptyState({ icon, color, title, body, children }) {
+  const scale = useWindowDimensions().height < SHORT_SCREEN ? 0.5 : 1;
   return (
-    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      contentContainerStyle={[styles.content, { gap: 26 * scale }]}
+      keyboardShouldPersistTaps="handled"
+    >
       <View style={styles.picture}>
-        {icon ? <IconDisc icon={icon} color={color} size={88} /> : <Rings size={160} />}
+        {icon ? (
+          <IconDisc icon={icon} color={color} size={88 * scale} />
+        ) : (
+          <Rings size={160 * scale} />
+        )}
       </View>
       <View style={styles.words} aria-live="polite">
         <Text variant="heading" role="heading" centered>
@@ -30,9 +40,9 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     justifyContent: 'center',
-    padding: 32,
+    paddingHorizontal: 32,
+    paddingTop: 16,
     paddingBottom: LIST_END_SPACE,
-    gap: 26,
   },
   picture: { alignItems: 'center' },
   words: { gap: 10 },

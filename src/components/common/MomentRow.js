@@ -41,7 +41,7 @@ export default function MomentRow({ card, words = [], underYearHeading, style })
           {card.placeName && ' · '}
           {card.placeName && <Highlighted text={card.placeName} words={words} />}
         </Text>
-        <Text variant="cardTitle" numberOfLines={3}>
+        <Text variant="cardTitle">
           <Highlighted text={card.title} words={words} />
         </Text>
         {noteLine && (

@@ -10,8 +10,8 @@ const RINGS = [
   { cx: 50, cy: 50, r: 49, opacity: 0.22 },
 ];
 
-export default function Rings({ size, color = 'accent' }) {
-  const paint = useColors()[color];
+export default function Rings({ size }) {
+  const paint = useColors().accent;
   return (
     <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>
       <Circle cx={47.5} cy={48.4} r={5.5} fill={paint} />

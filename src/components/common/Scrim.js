@@ -1,20 +1,18 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useColors } from '../../theme';
+import Tappable from './Tappable';
 
+/** Screen readers skip it, since every sheet and dialog has a button that closes it. */
 export default function Scrim({ shown, dismiss }) {
   const colors = useColors();
   const fade = useAnimatedStyle(() => ({ opacity: shown.get() }));
-  // The second tap of a double tap lands here, and must not close what the first one opened.
-  const dismissOnceShown = () => shown.get() === 1 && dismiss();
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, fade]}>
-      <Pressable
-        role="button"
-        aria-label="Close"
-        style={StyleSheet.absoluteFill}
-        onPress={dismissOnceShown}
-      />
+    <Animated.View
+      aria-hidden
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, fade]}
+    >
+      <Tappable tabIndex={-1} style={StyleSheet.absoluteFill} onPress={dismiss} />
     </Animated.View>
   );
 }

@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADII, themedStyles } from '../../theme';
+import IconButton from './IconButton';
 import Scrim from './Scrim';
 import Text from './Text';
 import { useOverlay } from './useOverlay';
@@ -29,6 +30,13 @@ export default function Sheet({ title, footer, onDismiss, children }) {
         <Text variant="cardTitle" role="heading" centered style={styles.title}>
           {title}
         </Text>
+        <IconButton
+          label="Close"
+          icon="close"
+          kind="plain"
+          style={styles.close}
+          onPress={dismiss}
+        />
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
@@ -50,7 +58,8 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.card,
   },
-  title: { flexShrink: 0, padding: 24, paddingBottom: 14 },
+  title: { flexShrink: 0, paddingHorizontal: 56, paddingTop: 24, paddingBottom: 14 },
+  close: { position: 'absolute', top: 13, right: 12 },
   content: { paddingHorizontal: GUTTER, gap: 14 },
   footer: { paddingHorizontal: GUTTER, paddingTop: 14 },
 }));

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, useToast } from '../../store/toast';
@@ -8,18 +8,19 @@ import Icon from './Icon';
 import Tappable from './Tappable';
 import Text from './Text';
 
-// Under the bar that holds Cancel and Save, and where no keyboard reaches.
-const BELOW_TOP_BAR = 66;
+// Clear of the tab bar and of a screen's bottom buttons.
+const ABOVE_BOTTOM = 84;
 
 const readingTimeMs = (message) => 2500 + message.length * 50;
 
 export default function Toast() {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const toast = useToast((state) => state.toast);
 
   useEffect(() => {
     if (!toast) return undefined;
+    if (toast.isError) Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(hideToast, readingTimeMs(toast.message));
     return () => clearTimeout(timer);
@@ -30,9 +31,13 @@ export default function Toast() {
     <Animated.View
       entering={FadeIn.duration(MOTION.duration)}
       role="status"
-      style={[styles.place, { top: top + BELOW_TOP_BAR }]}
+      style={[styles.place, { bottom: bottom + ABOVE_BOTTOM }]}
     >
-      <Tappable aria-label={toast.message} style={styles.toast} onPress={hideToast}>
+      <Tappable
+        aria-label={toast.message}
+        style={[styles.toast, toast.isError && styles.error]}
+        onPress={hideToast}
+      >
         <Icon name={toast.isError ? 'alert-circle' : 'checkmark-circle'} color="onPrimary" />
         <Text variant="control" color="onPrimary">
           {toast.message}
@@ -55,4 +60,5 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.primary,
     boxShadow: SHADOW,
   },
+  error: { backgroundColor: colors.danger },
 }));

@@ -12,7 +12,7 @@ export const openRestore = () => router.navigate('/restore');
 
 /** Goes to the timeline from anywhere, filtered to `category` if there is one. */
 export function openTimeline(category) {
-  useBrowsing.setState({ timelineCategoryId: category?.id });
+  useBrowsing.setState({ timelineCategoryId: category?.id, momentToReveal: null });
   if (router.canDismiss()) router.dismissAll();
   router.navigate('/');
 }

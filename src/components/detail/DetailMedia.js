@@ -24,7 +24,6 @@ export default function DetailMedia({ moment }) {
         onEnlarge={enlarge}
       />
       <View style={[styles.tools, { top: top + 10 }]}>
-        <PageCounter index={index} count={moment.media.length} onIndexChange={setIndex} />
         {item.kind !== 'audio' && (
           <IconButton
             label="View full screen"
@@ -35,12 +34,17 @@ export default function DetailMedia({ moment }) {
         )}
         <ShareButton item={item} />
       </View>
+      <View style={[styles.counter, item.kind !== 'photo' && styles.abovePlayer]}>
+        <PageCounter index={index} count={moment.media.length} onIndexChange={setIndex} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { aspectRatio: 1.05 },
+  counter: { position: 'absolute', right: GUTTER, bottom: 4 },
+  abovePlayer: { bottom: 70 },
   tools: {
     position: 'absolute',
     right: GUTTER,

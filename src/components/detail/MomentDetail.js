@@ -7,54 +7,53 @@ import CategoryTag from '../common/CategoryTag';
 import Screen from '../common/Screen';
 import Text from '../common/Text';
 import PlaceCard from '../places/PlaceCard';
-import BackOverPhoto from './BackOverPhoto';
 import DetailActions from './DetailActions';
 import DetailMedia from './DetailMedia';
+import UnderMedia from './UnderMedia';
 
 export default function MomentDetail({ moment }) {
   const dates = useDates();
   const { media, category, place } = moment;
-  const hasMedia = media.length > 0;
 
-  const body = (
-    <>
-      <ScrollView tabIndex={0}>
-        {hasMedia && <DetailMedia key={media.map((item) => item.id).join()} moment={moment} />}
-        <View style={styles.words}>
-          <CategoryTag category={category} />
-          <View style={styles.heading}>
-            <Text variant="title" role="heading" selectable>
-              {moment.title}
-            </Text>
-            <Text variant="detail" color="muted">
-              {isPlanned(moment) && 'Planned for '}
-              {dates.longDay(moment)} · {dates.time(moment)}
-            </Text>
-          </View>
-          {moment.note.trim() !== '' && <Text selectable>{moment.note.trim()}</Text>}
-          {place && (
-            <PlaceCard
-              place={place}
-              category={category}
-              photo={media.find((item) => item.kind === 'photo')}
-            />
-          )}
-        </View>
-      </ScrollView>
-      <DetailActions moment={moment} />
-    </>
+  const words = (
+    <View style={styles.words}>
+      <CategoryTag category={category} />
+      <View style={styles.heading}>
+        <Text variant="title" role="heading" selectable>
+          {moment.title}
+        </Text>
+        <Text variant="detail" color="muted">
+          {isPlanned(moment) && 'Planned for '}
+          {dates.longDay(moment)} · {dates.time(moment)}
+        </Text>
+      </View>
+      {moment.note.trim() !== '' && <Text selectable>{moment.note.trim()}</Text>}
+      {place && (
+        <PlaceCard
+          place={place}
+          category={category}
+          photo={media.find((item) => item.kind === 'photo')}
+        />
+      )}
+    </View>
   );
 
-  return hasMedia ? (
+  return (
     <>
-      {body}
-      <BackOverPhoto />
+      {media.length > 0 ? (
+        <UnderMedia
+          media={<DetailMedia key={media.map((item) => item.id).join()} moment={moment} />}
+        >
+          {words}
+        </UnderMedia>
+      ) : (
+        <Screen>
+          <BackBar />
+          <ScrollView tabIndex={0}>{words}</ScrollView>
+        </Screen>
+      )}
+      <DetailActions moment={moment} />
     </>
-  ) : (
-    <Screen>
-      <BackBar />
-      {body}
-    </Screen>
   );
 }
 

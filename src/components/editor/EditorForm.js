@@ -1,10 +1,9 @@
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { photoOffers } from '../../services/drafts';
 import { fieldErrors } from '../../services/editor';
 import { stripOf } from '../../services/editor/attachments';
-import { attempt } from '../../store/toast';
 import { GUTTER } from '../../theme';
 import Button from '../common/Button';
 import Page from '../common/Page';
@@ -15,6 +14,7 @@ import CategoryField from './CategoryField';
 import MediaField from './MediaField';
 import PlaceField from './PlaceField';
 import { useEditorExit } from './useEditorExit';
+import { usePlacing } from './usePlacing';
 import WhenField from './WhenField';
 
 export default function EditorForm({ editor }) {
@@ -24,15 +24,13 @@ export default function EditorForm({ editor }) {
   const pageRef = useRef(null);
   const noteRef = useRef(null);
 
-  useEffect(() => {
-    attempt('name the place', editor.namePlace);
-  }, [editor]);
+  const placing = usePlacing(editor);
 
   const errors = fieldErrors(draft);
   const offers = photoOffers(draft);
 
   async function saveOrShowError() {
-    if (await save()) return;
+    if (!(await placing.allowsSave()) || (await save())) return;
     if (errors.title) pageRef.current.scrollTo({ y: 0 });
     else if (errors.note) pageRef.current.scrollToEnd();
   }
@@ -68,16 +66,12 @@ export default function EditorForm({ editor }) {
           enterKeyHint="done"
         />
         <WhenField when={draft} offer={offers.when} onChange={editor.update} />
-        <MediaField editor={editor} strip={stripOf(state)} />
+        <MediaField editor={editor} strip={stripOf(state)} picking={state.picking} />
         <CategoryField
           categoryId={draft.categoryId}
           onChange={(categoryId) => editor.update({ categoryId })}
         />
-        <PlaceField
-          place={draft.place}
-          offer={offers.position}
-          onChange={(place) => attempt('name the place', () => editor.setPlace(place))}
-        />
+        <PlaceField place={draft.place} offer={offers.position} placing={placing} />
         <TextField
           ref={noteRef}
           multiline

@@ -1,6 +1,6 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
-import { MAX_MEDIA } from '../../services/model';
+import { MAX_MEDIA, MEDIA_NOUNS } from '../../services/model';
 import { RADII, cardSurface, themedStyles } from '../../theme';
 import Field from '../common/Field';
 import Icon from '../common/Icon';
@@ -8,12 +8,14 @@ import Strip from '../common/Strip';
 import Tappable from '../common/Tappable';
 import Text from '../common/Text';
 import MediaTile from './MediaTile';
+import Offer from './Offer';
 import { useMediaSources } from './useMediaSources';
 
-export default function MediaField({ editor, strip }) {
+export default function MediaField({ editor, strip, picking }) {
   const styles = useStyles();
   const stripRef = useRef(null);
   const { pick, take, record } = useMediaSources(editor);
+  const [removal, setRemoval] = useState(null);
   const cover = strip.find((item) => item.kind !== 'audio');
   const sources = [
     { label: 'Add photo/video', icon: 'images-outline', onPress: pick },
@@ -26,12 +28,20 @@ export default function MediaField({ editor, strip }) {
     stripRef.current.scrollTo({ x: 0 });
   }
 
+  function undoRemoval() {
+    removal.undo();
+    setRemoval(null);
+  }
+
   function showArrivals() {
     if (strip.at(-1).stage) stripRef.current.scrollToEnd();
   }
 
   return (
-    <Field label="Media" hint={strip.length > 0 && `${strip.length} of ${MAX_MEDIA}`}>
+    <Field
+      label="Media"
+      hint={picking ? 'Fetching…' : strip.length > 0 && `${strip.length} of ${MAX_MEDIA}`}
+    >
       {strip.length > 0 && (
         <Strip ref={stripRef} onContentSizeChange={showArrivals}>
           {strip.map((item, index) => (
@@ -41,7 +51,7 @@ export default function MediaField({ editor, strip }) {
               number={index + 1}
               isCover={item === cover}
               onMakeCover={() => makeCover(item.id)}
-              onRemove={() => editor.remove(item.id)}
+              onRemove={() => setRemoval({ kind: item.kind, undo: editor.remove(item.id) })}
             />
           ))}
         </Strip>
@@ -51,7 +61,7 @@ export default function MediaField({ editor, strip }) {
           <Tappable
             key={label}
             aria-label={label}
-            disabled={strip.length >= MAX_MEDIA}
+            disabled={picking || strip.length >= MAX_MEDIA}
             style={styles.source}
             onPress={onPress}
           >
@@ -62,6 +72,14 @@ export default function MediaField({ editor, strip }) {
           </Tappable>
         ))}
       </View>
+      {removal?.undo && strip.length < MAX_MEDIA && (
+        <Offer
+          icon="trash-outline"
+          label={`Removed the ${MEDIA_NOUNS[removal.kind]}`}
+          action="Undo"
+          onUse={undoRemoval}
+        />
+      )}
     </Field>
   );
 }

@@ -1,14 +1,15 @@
 import { ActivityIndicator, View } from 'react-native';
 import { MEDIA_NOUNS } from '../../services/model';
+import { present } from '../../store/overlays';
 import { RADII, TOUCH, themedStyles, useColors } from '../../theme';
 import { formatDuration } from '../../utils/quantities';
 import Badge from '../common/Badge';
 import Icon from '../common/Icon';
-import { choose } from '../common/MenuSheet';
 import ProgressBar from '../common/ProgressBar';
 import Tappable from '../common/Tappable';
 import Text from '../common/Text';
 import Thumbnail from '../common/Thumbnail';
+import MediaSheet from './MediaSheet';
 
 const SIZE = 88;
 // The phone reports no bytes while it copies, so progress goes by stage.
@@ -19,39 +20,34 @@ export default function MediaTile({ item, number, isCover, onMakeCover, onRemove
   const colors = useColors();
   const name = `${MEDIA_NOUNS[item.kind]} ${number}`;
 
-  async function showOptions() {
-    const action = await choose({
-      title: `This ${MEDIA_NOUNS[item.kind]}`,
-      options: [
-        !isCover && { value: onMakeCover, icon: 'star-outline', title: 'Make it the cover' },
-        { value: onRemove, icon: 'trash-outline', title: 'Remove it', destructive: true },
-      ].filter(Boolean),
-    });
-    action?.();
+  async function open() {
+    const choice = await present(MediaSheet, { item, isCover });
+    if (choice === 'cover') onMakeCover();
+    if (choice === 'remove') onRemove();
   }
 
+  const face =
+    item.kind === 'audio' ? (
+      <View style={[styles.tile, styles.plain]}>
+        <Icon name="mic" size={22} color="accent" />
+        <Text variant="tag" color="accent" maxFontSizeMultiplier={1.3}>
+          {formatDuration(item.durationMs)}
+        </Text>
+      </View>
+    ) : (
+      <Thumbnail item={item} style={styles.tile} />
+    );
+
   return (
-    <View style={styles.tile}>
-      {item.stage && (
-        <View style={styles.plain}>
+    <View>
+      {item.stage ? (
+        <View style={[styles.tile, styles.plain]}>
           <ActivityIndicator color={colors.accent} aria-hidden />
           <ProgressBar label={`Adding ${name}`} progress={PROGRESS[item.stage]} />
         </View>
-      )}
-      {!item.stage && item.kind === 'audio' && (
-        <View style={styles.plain}>
-          <Icon name="mic" size={22} color="accent" />
-          <Text variant="tag" color="accent" maxFontSizeMultiplier={1.3}>
-            {formatDuration(item.durationMs)}
-          </Text>
-        </View>
-      )}
-      {!item.stage && item.kind !== 'audio' && (
-        <Tappable
-          aria-label={`Options for ${name}${isCover ? ', the cover' : ''}`}
-          onPress={showOptions}
-        >
-          <Thumbnail item={item} style={styles.tile} />
+      ) : (
+        <Tappable aria-label={`Options for ${name}${isCover ? ', the cover' : ''}`} onPress={open}>
+          {face}
           <View style={styles.badges}>
             {isCover && <Badge label="Cover" />}
             {item.kind === 'video' && <Badge icon="play" label={formatDuration(item.durationMs)} />}
@@ -74,13 +70,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADII.field,
     backgroundColor: colors.accentTint,
   },
-  plain: {
-    flex: 1,
-    padding: 14,
-    paddingTop: 24,
-    alignItems: 'center',
-    justifyContent: 'space-evenly',
-  },
+  plain: { padding: 14, paddingTop: 24, alignItems: 'center', justifyContent: 'space-evenly' },
   badges: { position: 'absolute', left: 6, bottom: 6, alignItems: 'flex-start', gap: 3 },
   remove: {
     position: 'absolute',

@@ -3,17 +3,17 @@ import Icon from '../common/Icon';
 import Tappable from '../common/Tappable';
 import Text from '../common/Text';
 
-/** Something that a photo knows. It is applied only on a tap. */
-export default function Offer({ label, onUse }) {
+/** Something that the editor can do, such as use a photo's date, and does only on a tap. */
+export default function Offer({ label, icon = 'sparkles-outline', action = 'Use', onUse }) {
   const styles = useStyles();
   return (
-    <Tappable aria-label={`${label}. Use`} style={styles.offer} onPress={onUse}>
-      <Icon name="sparkles-outline" size={18} color="accent" />
+    <Tappable aria-label={`${label}. ${action}`} style={styles.offer} onPress={onUse}>
+      <Icon name={icon} size={18} color="accent" />
       <Text variant="detail" color="accent" style={styles.label}>
         {label}
       </Text>
       <Text variant="control" color="accent">
-        Use
+        {action}
       </Text>
     </Tappable>
   );

@@ -11,10 +11,14 @@ export async function offerDraft(drafts, draft) {
   const subject = draft.title.trim() ? `“${draft.title.trim()}”` : 'A moment';
   const media =
     draft.media.length > 0 ? `, with ${counted(draft.media.length, 'media item')},` : '';
+  const uncopied =
+    draft.uncopied > 0
+      ? ` ${counted(draft.uncopied, 'item')} had not been copied yet, and must be added again.`
+      : '';
   const answer = await ask({
     icon: 'create-outline',
     title: 'Continue your draft?',
-    body: `${subject}${media} was still being ${draft.isNew ? 'written' : 'edited'} when Heartwood closed.`,
+    body: `${subject}${media} was still being ${draft.isNew ? 'written' : 'edited'} when Heartwood closed.${uncopied} Finish or discard it before you write another.`,
     answers: [
       { label: 'Continue', value: 'continue' },
       { label: 'Discard draft', kind: 'caution', value: 'discarded' },

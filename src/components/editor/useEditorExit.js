@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useDevice } from '../../hooks/useServices';
 import { revealMoment } from '../../store/browsing';
-import { attempt } from '../../store/toast';
+import { attempt, showToast } from '../../store/toast';
 import { confirm } from '../common/Dialog';
 
 /** The ways out of the editor. Cancel, a back gesture and the back button all ask the same. */
@@ -16,7 +16,7 @@ export function useEditorExit(editor) {
   const [phase, setPhase] = useState('editing');
 
   usePreventRemove(hasChanges && phase !== 'closed', async () => {
-    if (phase === 'saving') return;
+    if (phase !== 'editing') return;
     const sure = await confirm({
       title: 'Discard your changes?',
       body: 'What you added or changed here will not be kept.',
@@ -24,6 +24,7 @@ export function useEditorExit(editor) {
       dismissLabel: 'Keep editing',
     });
     if (!sure) return;
+    setPhase('discarding');
     await attempt('discard the draft', editor.discard);
     setPhase('closed');
   });
@@ -41,11 +42,13 @@ export function useEditorExit(editor) {
   );
 
   async function save() {
+    if (phase !== 'editing') return false;
     Keyboard.dismiss();
     setPhase('saving');
     const saved = await attempt('save this moment', editor.save);
     if (saved) {
       haptics.saved();
+      showToast('Moment saved');
       if (editor.changesPlaceInTimeline()) revealMoment(editor.store.getState().draft.id);
     }
     setPhase(saved ? 'closed' : 'editing');

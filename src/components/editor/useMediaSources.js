@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { useDevice } from '../../hooks/useServices';
 import { MAX_VIDEO_MS } from '../../services/model';
 import { present } from '../../store/overlays';
@@ -7,20 +6,12 @@ import { choose } from '../common/MenuSheet';
 import { isPermitted } from './permission';
 import RecorderSheet from './RecorderSheet';
 
+const addFrom = (aim, source) => attempt(aim, async () => showProblems(await source()));
+
 /** The three ways to add media. */
 export function useMediaSources(editor) {
   const device = useDevice();
-  const isOpen = useRef(false);
-
-  async function addFrom(aim, getAssets) {
-    if (isOpen.current) return;
-    isOpen.current = true;
-    const assets = await attempt(aim, getAssets);
-    isOpen.current = false;
-    if (assets) showProblems(await editor.attach(assets));
-  }
-
-  const library = () => editor.whileAway(() => device.picker.fromLibrary(editor.room()));
+  const library = () => editor.attachFrom(() => device.picker.fromLibrary(editor.room()));
 
   async function camera() {
     const kind = await choose({
@@ -30,13 +21,13 @@ export function useMediaSources(editor) {
         { value: 'video', icon: 'videocam-outline', title: 'Record a video' },
       ],
     });
-    if (!kind || !(await isPermitted(device, 'camera'))) return null;
-    return editor.whileAway(() => device.picker.fromCamera(kind, MAX_VIDEO_MS));
+    if (!kind || !(await isPermitted(device, 'camera'))) return [];
+    return editor.attachFrom(() => device.picker.fromCamera(kind, MAX_VIDEO_MS));
   }
 
   async function microphone() {
     const recording = (await isPermitted(device, 'microphone')) && (await present(RecorderSheet));
-    return recording ? [recording] : null;
+    return recording ? editor.attach([recording]) : [];
   }
 
   return {

@@ -10,9 +10,12 @@ import CategoryFilter from './CategoryFilter';
 import TileList from './TileList';
 
 export default function GridScreen() {
-  const { query, category, choose, showMore } = useGrid();
-  const { data: counts } = useScreenQuery(['media counts'], ({ grid }) => grid.counts());
-  const hasMedia = counts?.photos + counts?.videos > 0;
+  const { query, category, filter, choose, showMore } = useGrid();
+  const { data: counts } = useScreenQuery(['media counts', filter], ({ grid }) =>
+    grid.counts(filter),
+  );
+  // Shown for an empty category too, so that the filter does not move under the finger.
+  const hasCounts = counts !== undefined && (category || counts.photos + counts.videos > 0);
   const advice = category
     ? `Those that you add to moments in ${category.name} will appear here.`
     : 'Those that you add to your moments will gather here.';
@@ -22,10 +25,10 @@ export default function GridScreen() {
       <ScreenTitle
         title="Grid"
         subtitle={
-          hasMedia && `${counted(counts.photos, 'photo')} · ${counted(counts.videos, 'video')}`
+          hasCounts && `${counted(counts.photos, 'photo')} · ${counted(counts.videos, 'video')}`
         }
       />
-      {(hasMedia || category) && <CategoryFilter chosen={category} onChoose={choose} />}
+      <CategoryFilter chosen={category} onChoose={choose} />
       <Loaded query={query}>
         {(tiles) =>
           tiles.length > 0 ? (

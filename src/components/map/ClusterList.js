@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { RADII, SHADOW, themedStyles } from '../../theme';
+import { counted } from '../../utils/quantities';
 import IconButton from '../common/IconButton';
 import { MOMENT_ROW_HEIGHT } from '../common/MomentRow';
 import Text from '../common/Text';
@@ -16,7 +17,7 @@ export default function ClusterList({ ids, onClose }) {
     <View style={styles.panel}>
       <View style={styles.bar}>
         <Text variant="cardTitle" role="heading">
-          At this spot
+          {counted(ids.length, 'moment')} at this spot
         </Text>
         <IconButton label="Close the list" icon="close" kind="plain" onPress={onClose} />
       </View>

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../hooks/useOnline';
 import { present } from '../../store/overlays';
@@ -15,21 +15,28 @@ import SavedAreasSheet from './SavedAreasSheet';
 export default function MomentsMap({ points }) {
   const online = useOnline();
   const [hasTiles, setHasTiles] = useState(true);
-  const [selectedIds, setSelectedIds] = useState([]);
+  const [tappedIds, setTappedIds] = useState([]);
+  // A tapped moment may since have lost its place, or been deleted.
+  const selectedIds = useMemo(() => {
+    const tapped = new Set(tappedIds);
+    return points.filter((point) => tapped.has(point.id)).map((point) => point.id);
+  }, [tappedIds, points]);
+  const [framing, setFraming] = useState(0);
   const view = useRef(null);
-  const deselect = () => setSelectedIds([]);
+  const deselect = () => setTappedIds([]);
   const soleId = selectedIds.length === 1 ? selectedIds[0] : null;
 
   return (
     <>
       <FramedMap
+        key={framing}
         interactive
         points={points}
         renderPoint={(id) => (
-          <MomentMarker id={id} selected={id === soleId} onPress={() => setSelectedIds([id])} />
+          <MomentMarker id={id} selected={id === soleId} onPress={() => setTappedIds([id])} />
         )}
         Cluster={ClusterMarker}
-        onListCluster={setSelectedIds}
+        onListCluster={setTappedIds}
         onPress={deselect}
         onTilesChange={setHasTiles}
         onViewChange={(next) => {
@@ -46,8 +53,14 @@ export default function MomentsMap({ points }) {
         <IconButton
           label="Offline maps"
           icon="download-outline"
-          style={styles.save}
+          style={styles.tool}
           onPress={() => present(SavedAreasSheet, { view: view.current })}
+        />
+        <IconButton
+          label="Zoom out to your places"
+          icon="scan-outline"
+          style={styles.tool}
+          onPress={() => setFraming(framing + 1)}
         />
       </View>
       <View style={styles.bottom}>
@@ -60,7 +73,7 @@ export default function MomentsMap({ points }) {
 
 const styles = StyleSheet.create({
   top: { padding: GUTTER, paddingTop: 12, gap: 10, pointerEvents: 'box-none' },
-  save: { alignSelf: 'flex-end' },
+  tool: { alignSelf: 'flex-end' },
   // Above the "+" button, and above Mapbox's logo and credit, which must stay uncovered.
   bottom: {
     position: 'absolute',

@@ -60,8 +60,9 @@ function PlaceSearch({ close }) {
     setChosen(place);
   }
 
-  const problem = online ? !results.isFetching && results.error : new Offline();
-  const canSubmit = online && text.trim() !== '' && !results.data && !results.isFetching;
+  // A search can be tried even offline: iOS may miss the network's return while in the background.
+  const isIdle = !results.data && !results.isFetching;
+  const problem = isIdle && (online ? results.error : new Offline());
   return (
     <Animated.View role="dialog" aria-label="Search place" style={[StyleSheet.absoluteFill, slide]}>
       <Screen hasFields>
@@ -76,7 +77,7 @@ function PlaceSearch({ close }) {
         </BackBar>
         <Page>
           {problem && <Notice icon="cloud-offline-outline" message={describeCause(problem)} />}
-          {canSubmit && (
+          {isIdle && text.trim() !== '' && (
             <Group>
               <Row
                 icon="search"
@@ -96,9 +97,7 @@ function PlaceSearch({ close }) {
           {results.data && (
             <PlaceList heading="Results" places={results.data} chosen={chosen} onPick={pick} />
           )}
-          {!results.data && !results.isFetching && (
-            <Suggestions text={text} chosen={chosen} onPick={pick} />
-          )}
+          {isIdle && <Suggestions text={text} chosen={chosen} onPick={pick} />}
           <Text variant="meta" color="muted" centered>
             Place names © OpenStreetMap contributors
           </Text>

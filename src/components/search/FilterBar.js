@@ -16,6 +16,7 @@ const MEDIA_KINDS = [
 ];
 
 function describeRange({ fromDay, toDay }, dates) {
+  if (fromDay && fromDay === toDay) return dates.calendarDay(fromDay);
   if (fromDay && toDay) return `${dates.calendarDay(fromDay)} – ${dates.calendarDay(toDay)}`;
   if (fromDay) return `From ${dates.calendarDay(fromDay)}`;
   return toDay && `Until ${dates.calendarDay(toDay)}`;

@@ -5,10 +5,11 @@ import { MAX_RESULTS } from '../../services/search';
 import { GUTTER, LIST_END_SPACE } from '../../theme';
 import { groupBy } from '../../utils/lists';
 import { counted } from '../../utils/quantities';
-import Group from '../common/Group';
+import Chip from '../common/Chip';
+import Field from '../common/Field';
 import MomentRow from '../common/MomentRow';
 import { openTimeline } from '../common/navigation';
-import Row from '../common/Row';
+import Strip from '../common/Strip';
 import Text from '../common/Text';
 import TextButton from '../common/TextButton';
 import YearHeading from '../common/YearHeading';
@@ -43,18 +44,19 @@ export default function Results({ found, onClearFilters }) {
 
   const matchingCategories = categories.length > 0 && (
     <View style={styles.result}>
-      <Group>
-        {categories.map((category) => (
-          <Row
-            key={category.id}
-            icon={category.icon}
-            color={category.color}
-            title={category.name}
-            detail="Category"
-            onPress={() => openTimeline(category)}
-          />
-        ))}
-      </Group>
+      <Field label="Matching categories">
+        <Strip>
+          {categories.map((category) => (
+            <Chip
+              key={category.id}
+              aria-label={`${category.name}, Category`}
+              label={category.name}
+              dot={category.color}
+              onPress={() => openTimeline(category)}
+            />
+          ))}
+        </Strip>
+      </Field>
     </View>
   );
 

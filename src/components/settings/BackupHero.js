@@ -12,7 +12,8 @@ function describeChanges({ lastBackupAt, changed: { moments, categories } }) {
   ]
     .filter(Boolean)
     .join(' and ');
-  if (!lastBackupAt) return 'Your moments exist only on this phone';
+  if (!lastBackupAt)
+    return changes ? 'Your moments exist only on this phone' : 'Nothing to back up so far';
   return `${changes || 'Nothing has'} changed since then`;
 }
 

@@ -21,8 +21,9 @@ export default function TimelineList({ stretch, toggleYear, showEarlierRows, sho
   const pinnedRef = useRef(null);
   const lastToggle = useSharedValue(null);
   const settled = useSharedValue(1);
-  // The newest moment of all is in view from the top.
-  const [initialIndex] = useState(opening.row > 1 ? opening.row - start : undefined);
+  // The newest moment of all is in view from the top. The timeline may have shrunk since it opened.
+  const openingIndex = Math.min(opening.row - start, rows.length - 1);
+  const [initialIndex] = useState(openingIndex > 1 ? openingIndex : undefined);
 
   const showToggle = useEffectEvent(() => {
     // If the pinned copy was tapped, the real header takes its place on the screen.

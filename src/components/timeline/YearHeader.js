@@ -55,15 +55,14 @@ export default function YearHeader({ header, onToggle }) {
           {moments}
         </Text>
       </View>
-      {collapsed && (
-        <View style={styles.photos}>
-          {photos.map((photo) => (
+      <View style={styles.photos}>
+        {collapsed &&
+          photos.map((photo) => (
             <View key={photo.id} style={styles.photoRim}>
               <Thumbnail item={photo} style={styles.photo} />
             </View>
           ))}
-        </View>
-      )}
+      </View>
       <Animated.View style={turn}>
         <Icon name="chevron-down" color={collapsed ? 'text' : 'onDark'} />
       </Animated.View>
@@ -80,13 +79,22 @@ const useStyles = themedStyles((colors) => ({
     paddingRight: 18,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
+    gap: 4,
   },
   closed: { ...cardSurface(colors), borderRadius: RADII.round },
   open: { borderRadius: RADII.round, overflow: 'hidden', backgroundColor: colors.heroStart },
-  words: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: 10 },
+  words: { flexShrink: 1, flexDirection: 'row', alignItems: 'baseline', gap: 10 },
   year: { flexShrink: 0 },
-  photos: { flexDirection: 'row', paddingLeft: 4 },
+  // Photos that do not fit beside the count wrap out of sight.
+  photos: {
+    flex: 1,
+    height: 34,
+    paddingLeft: 10,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+  },
   photoRim: {
     marginLeft: -10,
     padding: 2,

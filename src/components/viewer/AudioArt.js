@@ -7,9 +7,9 @@ export default function AudioArt() {
   return (
     <View style={styles.page}>
       <HeroBackdrop right={50} top={150} />
-      <Icon name="mic" size={44} color="onDark" />
+      <Icon name="volume-medium" size={44} color="onDark" />
       <Text variant="overline" color="onDarkMuted">
-        Recording
+        Audio
       </Text>
     </View>
   );

@@ -23,6 +23,8 @@ export default function MediaViewer({ items, index, onIndexChange, onEnlarge }) 
   const [size, onLayout] = useSize();
   const [zoomedId, setZoomedId] = useState(null);
 
+  if (zoomedId && zoomedId !== items[index].id) setZoomedId(null);
+
   function renderPage(at) {
     const item = items[at];
     if (media.isMissing(item))
@@ -32,6 +34,7 @@ export default function MediaViewer({ items, index, onIndexChange, onEnlarge }) 
         <Photo item={item} onEnlarge={onEnlarge} />
       ) : (
         <ZoomablePhoto
+          inView={at === index}
           item={item}
           frame={size}
           zoomed={zoomedId === item.id}
@@ -54,7 +57,7 @@ export default function MediaViewer({ items, index, onIndexChange, onEnlarge }) 
           width={size.width}
           count={items.length}
           index={index}
-          enabled={zoomedId !== items[index].id}
+          enabled={!zoomedId}
           onIndexChange={onIndexChange}
           keyOf={(at) => items[at].id}
           renderPage={renderPage}

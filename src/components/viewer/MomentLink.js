@@ -17,8 +17,14 @@ export default function MomentLink({ tile }) {
       <Text variant="strong" color="onDark" numberOfLines={1} centered maxFontSizeMultiplier={1.4}>
         {tile.title}
       </Text>
-      <Text variant="meta" color="onDarkMuted" centered maxFontSizeMultiplier={1.4}>
-        {dates.shortDay(tile)} · Open moment
+      <Text
+        variant="meta"
+        color="onDarkMuted"
+        numberOfLines={1}
+        centered
+        maxFontSizeMultiplier={1.4}
+      >
+        {dates.shortDay(tile)} · Open
       </Text>
     </Tappable>
   );

@@ -7,6 +7,7 @@ import { MOTION } from '../../theme';
 
 const SLOP = 12;
 const FLING_SECONDS = 0.2;
+const TURNING_SHARE = 0.3;
 const EDGE_GIVE = 0.15;
 
 /** Swipes between any number of pages, of which only the one in view and its neighbours exist. */
@@ -29,9 +30,9 @@ export default function Pager({ width, count, index, enabled, onIndexChange, key
         Math.max(-EDGE_GIVE, Math.min(count - 1 + EDGE_GIVE, index - translationX / width)),
       );
     })
-    .onEnd(({ translationX, velocityX }) => {
+    .onEnd(({ translationX, velocityX }, completed) => {
       const reach = (translationX + velocityX * FLING_SECONDS) / width;
-      const step = Math.abs(reach) > 0.3 ? -Math.sign(reach) : 0;
+      const step = completed && Math.abs(reach) > TURNING_SHARE ? -Math.sign(reach) : 0;
       const next = Math.max(0, Math.min(count - 1, index + step));
       position.set(withTiming(next, MOTION));
       scheduleOnRN(onIndexChange, next);

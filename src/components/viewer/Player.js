@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useServices } from '../../hooks/useServices';
 import { MEDIA_NOUNS } from '../../services/model';
 import { attempt } from '../../store/toast';
@@ -18,31 +19,37 @@ export default function Player({ item }) {
   const styles = useStyles();
   const { media, device } = useServices();
   const usePlayback = item.kind === 'video' ? device.useVideoPlayback : device.useAudioPlayback;
-  const { playing, positionMs, failed, play, pause, seek, picture } = usePlayback(
+  const { playing, positionMs, measuredMs, failed, play, pause, seek, picture } = usePlayback(
     media.uriOf(item.fileUri),
   );
+  const durationMs = item.durationMs ?? (measuredMs || 0);
   const noun = MEDIA_NOUNS[item.kind];
 
   async function playOn() {
-    if (positionMs >= item.durationMs - END_MARGIN_MS) await seek(0);
+    if (positionMs >= durationMs - END_MARGIN_MS) await seek(0);
     await play();
   }
+
+  const toggle = () => attempt(`play the ${noun}`, playing ? pause : playOn);
 
   if (failed) return <Unavailable item={item} problem="cannot be played on this phone" />;
   return (
     <>
       {picture}
+      <GestureDetector gesture={Gesture.Tap().runOnJS(true).maxDistance(10).onStart(toggle)}>
+        <View collapsable={false} style={styles.surface} />
+      </GestureDetector>
       <View style={styles.controls}>
         <Tappable
           aria-label={`${playing ? 'Pause' : 'Play'} ${noun}`}
           style={styles.toggle}
-          onPress={playing ? pause : () => attempt(`play the ${noun}`, playOn)}
+          onPress={toggle}
         >
           <Icon name={playing ? 'pause' : 'play'} color="ink" />
         </Tappable>
-        <SeekBar positionMs={positionMs} durationMs={item.durationMs} onSeek={seek} />
+        <SeekBar positionMs={positionMs} durationMs={durationMs} onSeek={seek} />
         <Text variant="tag" color="onDark" maxFontSizeMultiplier={1.3} style={styles.time}>
-          {formatDuration(positionMs)} / {formatDuration(item.durationMs)}
+          {formatDuration(positionMs)} / {formatDuration(durationMs)}
         </Text>
       </View>
     </>
@@ -50,6 +57,7 @@ export default function Player({ item }) {
 }
 
 const useStyles = themedStyles((colors) => ({
+  surface: { position: 'absolute', top: 0, left: 0, right: 0, bottom: TOUCH + 2 * GUTTER },
   controls: {
     position: 'absolute',
     left: GUTTER,

@@ -18,15 +18,15 @@ export default function SeekBar({ positionMs, durationMs, onSeek }) {
   const share = draggedShare ?? (durationMs > 0 ? withinTrack(positionMs / durationMs) : 0);
   const seekTo = (wanted) => onSeek(withinTrack(wanted) * durationMs);
 
+  const seekOnRelease = ({ x }, completed) => completed && seekTo(x / size.width);
+
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(1)
     .onUpdate(({ x }) => setDraggedShare(withinTrack(x / size.width)))
-    .onEnd(({ x }) => seekTo(x / size.width))
+    .onEnd(seekOnRelease)
     .onFinalize(() => setDraggedShare(null));
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .onEnd(({ x }) => seekTo(x / size.width));
+  const tap = Gesture.Tap().runOnJS(true).onEnd(seekOnRelease);
 
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)}>

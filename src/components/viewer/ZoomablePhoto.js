@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { ResumableZoom, fitContainer } from 'react-native-zoom-toolkit';
 import Original from './Original';
@@ -8,9 +8,13 @@ const MAX_SCALE = 4;
 // sharp under zoom, while decoding a whole 200-megapixel photo would crash Android.
 const OVERSAMPLING = 2;
 
-export default function ZoomablePhoto({ item, frame, zoomed, onZoomChange }) {
+export default function ZoomablePhoto({ item, frame, inView, zoomed, onZoomChange }) {
   const zoomRef = useRef(null);
   const [aspect, setAspect] = useState(item.width && item.height ? item.width / item.height : 1);
+  useEffect(() => {
+    if (!inView) zoomRef.current.reset(false);
+  }, [inView]);
+
   const fitted = fitContainer(aspect, frame);
   const oversampled = {
     width: fitted.width * OVERSAMPLING,

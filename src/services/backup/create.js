@@ -1,6 +1,8 @@
 import { logProblem } from '../../utils/errors';
 import { byId, sumOf } from '../../utils/lists';
 import { nowIso, today } from '../../utils/time';
+import { MOMENT_COLUMNS } from '../moments';
+import { PLACE_COLUMNS } from '../places';
 import { readSettings, writeSettings } from '../settings';
 import { countChanges, forgetChanges } from './changes';
 import {
@@ -23,12 +25,8 @@ async function readLibrary(sql) {
   const { sortDirection, collapsedYears } = await readSettings(sql);
   return {
     categories: await sql.all('SELECT id, name, color, icon, sortIndex, createdAt FROM categories'),
-    places: await sql.all(
-      'SELECT id, name, formattedAddress, lat, lon, source, country FROM places',
-    ),
-    moments: await sql.all(`
-      SELECT id, title, note, occurredAt, tzOffsetMin, categoryId, placeId, createdAt, updatedAt
-      FROM moments`),
+    places: await sql.all(`SELECT ${PLACE_COLUMNS} FROM places`),
+    moments: await sql.all(`SELECT ${MOMENT_COLUMNS} FROM moments`),
     media: await sql.all('SELECT * FROM media'),
     settings: { sortDirection, collapsedYears },
   };
@@ -104,7 +102,7 @@ export function createBackups({ db, device }) {
   async function discardUnfinished() {
     try {
       const { backupFile } = await readSettings(db);
-      if (backupFile && !backupFile.finished) await removeFile();
+      if (backupFile && !backupFile.finishedAt) await removeFile();
     } catch (error) {
       logProblem('Could not delete a partial backup. The next start tries again.', error);
     }
@@ -119,14 +117,12 @@ export function createBackups({ db, device }) {
       const { entries, missing } = await gatherEntries();
       await removeFile();
       const path = `heartwood-${today()}.zip`;
-      await db.write((sql) => writeSettings(sql, { backupFile: { path, finished: false } }));
+      await db.write((sql) => writeSettings(sql, { backupFile: { path, finishedAt: null } }));
       try {
         await writeFile(path, entries, watch);
+        const finishedAt = nowIso();
         await db.change(async (sql) => {
-          await writeSettings(sql, {
-            backupFile: { path, finished: true },
-            lastBackupAt: nowIso(),
-          });
+          await writeSettings(sql, { backupFile: { path, finishedAt }, lastBackupAt: finishedAt });
           await forgetChanges(sql);
         });
       } finally {
@@ -143,11 +139,12 @@ export function createBackups({ db, device }) {
     async status() {
       const { lastBackupAt, backupFile } = await readSettings(db);
       // The system may have emptied the cache.
-      const bytes = backupFile?.finished ? cache.size(backupFile.path) : null;
+      const bytes = backupFile?.finishedAt ? cache.size(backupFile.path) : null;
+      const predatesRestore = backupFile?.finishedAt !== lastBackupAt;
       return {
         lastBackupAt,
         changed: await countChanges(db),
-        file: bytes === null ? null : { name: backupFile.path, bytes },
+        file: bytes === null ? null : { name: backupFile.path, bytes, predatesRestore },
       };
     },
   };

@@ -1,6 +1,7 @@
 import { byId, groupBy } from '../../utils/lists';
 import { caselessKey } from '../../utils/text';
 import { MAX_MEDIA } from '../model';
+import { isUnnamed } from '../places';
 
 const stripsOf = (media) =>
   groupBy(
@@ -65,11 +66,13 @@ export function planMerge(data, phone) {
   }
 
   const placeIds = new Set(moments.map((moment) => moment.placeId));
+  const unnamedOnPhone = byId(phone.places.filter(isUnnamed));
   const replaced = moments.map((moment) => ownMoments.get(moment.id)).filter(Boolean);
   const lostMedia = data.media.filter((item) => ownMedia.get(item.id)?.isMissing);
   return {
     categories,
     places: data.places.filter((place) => placeIds.has(place.id)),
+    namedPlaces: data.places.filter((place) => unnamedOnPhone.has(place.id)),
     formerPlaceIds: replaced.map((moment) => moment.placeId),
     moments,
     newMedia,

@@ -2,9 +2,9 @@ import { insertMissing, upsert } from '../../db/rows';
 import { logProblem } from '../../utils/errors';
 import { sumOf } from '../../utils/lists';
 import { categoryRow } from '../categories';
-import { markAdopted } from '../looseFiles';
+import { unmarkLoose } from '../looseFiles';
 import { deleteMoments, momentRow } from '../moments';
-import { deleteUnusedPlaces, placeRow } from '../places';
+import { PLACE_COLUMNS, deleteUnusedPlaces, placeRow, storeName } from '../places';
 import { writeSettings } from '../settings';
 import { forgetChanges, noteChanged } from './changes';
 import { mediaPath } from './format';
@@ -14,7 +14,7 @@ import { trackProgress } from './progress';
 import { withSpaceFor } from './space';
 import { zipEntries } from './zip';
 
-const EMPTY_PHONE = { categories: [], moments: [], media: [] };
+const EMPTY_PHONE = { categories: [], places: [], moments: [], media: [] };
 // Rows with their indexes, once in the write-ahead log and once in the database.
 const DATABASE_BYTES_PER_JSON_BYTE = 4;
 
@@ -39,6 +39,7 @@ async function writePlan(sql, plan, pathOf) {
       item.id,
     ]);
   }
+  for (const place of plan.namedPlaces) await storeName(sql, place);
   await deleteUnusedPlaces(sql, plan.formerPlaceIds);
 }
 
@@ -80,7 +81,7 @@ export function createRestore({ db, device, looseFiles }) {
       withSpaceFor(bytes, device.files, async () => {
         await unpackMedia(backup, pathOf, watch);
         return db.change(async (sql) => {
-          await markAdopted(sql, [...paths.values()]);
+          await unmarkLoose(sql, [...paths.values()]);
           return switchOver(sql, pathOf);
         });
       }),
@@ -89,6 +90,7 @@ export function createRestore({ db, device, looseFiles }) {
 
   const readPhone = async (sql) => ({
     categories: await sql.all('SELECT id, name, sortIndex FROM categories'),
+    places: await sql.all(`SELECT ${PLACE_COLUMNS} FROM places`),
     moments: await sql.all('SELECT id, title, placeId, updatedAt FROM moments'),
     media: (await sql.all('SELECT id, momentId, position, fileUri FROM media')).map((item) => ({
       ...item,

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { logProblem } from '../../utils/errors';
 import { fingerprint } from '../drafts';
 import { momentText } from '../model';
-import { createAttachments } from './attachments';
+import { createAttachments, stripOf } from './attachments';
 
 /** A message for each field that breaks its rule. */
 export function fieldErrors(draft) {
@@ -14,32 +14,43 @@ export function fieldErrors(draft) {
 /** One opening of the editor. Until it is saved or discarded, it keeps the stored draft current. */
 export function openEditor(services, initialDraft, { resumed = false } = {}) {
   const { drafts, moments, places } = services;
-  const store = createStore(() => ({ draft: initialDraft, arriving: [], saveWasTried: false }));
+  const store = createStore(() => ({
+    draft: initialDraft,
+    arriving: [],
+    picking: false,
+    saveWasTried: false,
+  }));
   const untouched = resumed ? null : fingerprint(initialDraft);
   // Saving and discarding take their turn here, so that no late write brings the draft back.
   const writes = new Mutex();
-  let lastWritten = initialDraft;
+  let lastWritten = store.getState();
   let closed = false;
 
   const currentDraft = () => store.getState().draft;
-  const isEdited = (draft) => fingerprint(draft) !== untouched;
+  const update = (fields) => store.setState({ draft: { ...currentDraft(), ...fields } });
+  const hasChanges = ({ draft, arriving, picking }) =>
+    picking || arriving.length > 0 || fingerprint(draft) !== untouched;
 
   async function writeLatest() {
-    const draft = currentDraft();
-    if (closed || draft === lastWritten) return;
-    await (isEdited(draft) ? drafts.store(draft) : drafts.clear());
-    lastWritten = draft;
+    const state = store.getState();
+    if (closed || state === lastWritten) return;
+    const uncopied = stripOf(state).length - state.draft.media.length;
+    await (hasChanges(state) ? drafts.store({ ...state.draft, uncopied }) : drafts.clear());
+    lastWritten = state;
   }
 
-  function update(fields) {
-    store.setState({ draft: { ...currentDraft(), ...fields } });
-    // The editor still holds everything, and Save reports a failure that lasts.
+  // The editor still holds everything, and Save reports a failure that lasts.
+  const keepDraft = () =>
     writes
       .runExclusive(writeLatest)
       .catch((error) => logProblem('Could not keep the draft.', error));
-  }
+  store.subscribe(keepDraft);
 
-  const { settled, discardUnsaved, ...attachments } = createAttachments(services, store, update);
+  const { attachPicked, settled, abandon, discardUnsaved, ...attachments } = createAttachments(
+    services,
+    store,
+    update,
+  );
 
   async function close(lastWrite) {
     await settled();
@@ -60,7 +71,7 @@ export function openEditor(services, initialDraft, { resumed = false } = {}) {
     store,
     update,
     namePlace,
-    hasChanges: ({ draft, arriving }) => arriving.length > 0 || isEdited(draft),
+    hasChanges,
 
     changesPlaceInTimeline: () =>
       resumed || initialDraft.isNew || currentDraft().occurredAt !== initialDraft.occurredAt,
@@ -70,26 +81,22 @@ export function openEditor(services, initialDraft, { resumed = false } = {}) {
       return namePlace();
     },
 
-    /** Android may destroy the app behind a picker, so even an untouched draft is stored. */
-    async whileAway(pick) {
-      await writes.runExclusive(() => drafts.store(currentDraft()));
-      try {
-        return await pick();
-      } finally {
-        update({});
-      }
-    },
+    /** Android may destroy the app behind a picker, so the draft is stored before one opens. */
+    attachFrom: (pick) => attachPicked(() => keepDraft().then(pick)),
 
     /** Waits for running copies, then saves. Gives false if a field needs mending first. */
     async save() {
       store.setState({ saveWasTried: true });
       if (Object.keys(fieldErrors(currentDraft())).length > 0) return false;
-      await close(() => moments.save(currentDraft()));
+      // An untouched moment keeps its `updatedAt`, or it would beat a real edit in a merge.
+      await close(() =>
+        hasChanges(store.getState()) ? moments.save(currentDraft()) : drafts.clear(),
+      );
       return true;
     },
 
     discard() {
-      store.setState({ arriving: [] });
+      abandon();
       return close(drafts.clear);
     },
   };

@@ -1,6 +1,6 @@
 import JSZip from 'jszip';
 import { CACHE, DOCUMENTS, failAt, filesIn, phone, resetPhone } from '../../phone';
-import { backUp, restoreFrom } from '../../support/backups';
+import { backUp, backupFixture, restoreFrom } from '../../support/backups';
 import { allowWarnings } from '../../support/console';
 import { REINE } from '../../support/fakePlaceService';
 import { addMoment, given, photo, rowsOf, start } from '../../support/library';
@@ -67,6 +67,13 @@ test('a new backup replaces the last one’s file', async () => {
   jest.useFakeTimers({ now: new Date('2100-02-03T12:00') });
   await backups.create();
   expect(filesIn(CACHE)).toEqual(['heartwood-2100-02-03.zip']);
+});
+
+test('a backup file from before "Replace all" is kept, and marked as such', async () => {
+  const services = await given({});
+  await services.backups.create();
+  await restoreFrom(services, backupFixture());
+  expect((await services.backups.status()).file.predatesRestore).toBe(true);
 });
 
 test('additions and deletions count as changes since the backup', async () => {

@@ -74,6 +74,21 @@ describe('over an earlier restore of the same library', () => {
     expect(await mediaOf(services, id(1))).toEqual(['photo 100', 'photo 101']);
   });
 
+  test('a place that is unnamed on the phone takes the backup’s name', async () => {
+    await services.db.write((sql) =>
+      sql.run("UPDATE places SET source = 'gps', name = '69.60000, 18.90000'"),
+    );
+    await merge();
+    expect(await rowsOf('places')).toMatchObject([{ name: 'Tromsø' }]);
+  });
+
+  test('saving an older draft changes only the fields that it edited', async () => {
+    const { draft } = (await editorOn(services, id(1))).store.getState();
+    await merge(({ moments }) => Object.assign(moments[0], { note: 'Merged', updatedAt: LATER }));
+    await openEditor(services, { ...draft, title: 'Drafted' }, { resumed: true }).save();
+    expect(await services.moments.get(id(1))).toMatchObject({ title: 'Drafted', note: 'Merged' });
+  });
+
   test('saving an older draft keeps the media that the merge added', async () => {
     const { draft } = (await editorOn(services, id(1))).store.getState();
     await mergeNewerAuroraWith([photoFixture(102)]);
