@@ -4,6 +4,7 @@ import { basics } from '../src/device/basics';
 import { useAudioPlayback, useVideoPlayback } from '../src/device/playback';
 import { shrinkPhoto } from '../src/device/shrinkPhoto';
 import { useRecorder } from '../src/device/useRecorder';
+import { options } from './options';
 import { fillLibrary } from './sample';
 import { connectDatabase } from './standIns/database';
 import DateTimePicker from './standIns/DateTimePicker';
@@ -19,7 +20,7 @@ const device = {
   connectDatabase: () => loadFiles().then(() => connectDatabase(fillLibrary)),
   createPlaceService: () => placeService,
   haptics: { saved: nothing, deleted: nothing },
-  maps: { MapView, savedAreas },
+  maps: options.hasMapToken ? { MapView, savedAreas } : null,
   thumbnails: { photo: shrinkPhoto, video: videoThumbnail },
   useKeepAwake: nothing,
   DateTimePicker,

@@ -31,10 +31,8 @@ async function storeMedia(name) {
     : await drawScene(name);
   const id = newId();
   const fileUri = `media/${id}.${asset ? 'webm' : 'jpg'}`;
-  const thumbUri = asset ? null : `thumbnails/${id}.jpg`;
   await putFile(fileUri, blob);
-  if (thumbUri) await putFile(thumbUri, blob);
-  return { ...fields, id, fileUri, thumbUri, bytes: blob.size, createdAt: CREATED_AT };
+  return { ...fields, id, fileUri, bytes: blob.size, createdAt: CREATED_AT };
 }
 
 async function storyLibrary() {

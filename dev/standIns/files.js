@@ -1,4 +1,3 @@
-import { sumOf } from '../../src/utils/lists';
 import { openStore } from '../options';
 
 const held = new Map();
@@ -32,7 +31,7 @@ const blobAt = async (uri) => (await fetch(uri)).blob();
 const folder = {
   uri: (path) => find(path)?.uri ?? 'data:,',
   size: (path) => find(path)?.size ?? null,
-  folderSize: (name) => sumOf([...held], ([path, file]) => (path.startsWith(name) ? file.size : 0)),
+
   takeIn: async (uri, path) => putFile(path, await blobAt(uri)),
 
   async write(path, fill) {

@@ -1,4 +1,4 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { logProblem } from '../utils/errors';
 
@@ -25,11 +25,6 @@ function folder(root) {
     size(path) {
       const file = new File(root, path);
       return file.exists ? file.size : null;
-    },
-
-    folderSize(path) {
-      const directory = new Directory(root, path);
-      return (directory.exists && directory.size) || 0;
     },
 
     remove: (path) => deleteIfThere(new File(root, path)),

@@ -5,12 +5,15 @@ import { readSettings } from './settings';
 export function createMap({ db }) {
   return {
     /** Every located moment as `{ id, lat, lon }`. A marker reads its own picture once in view. */
-    points() {
+    async points() {
       const { where, params } = matching({ hasLocation: true });
-      return db.all(
-        `SELECT m.id, lat, lon FROM moments AS m JOIN places ON places.id = m.placeId WHERE ${where}`,
+      // As one JSON value, which crosses into JavaScript far faster than a row for each.
+      const { points } = await db.first(
+        `SELECT json_group_array(json_object('id', m.id, 'lat', lat, 'lon', lon)) AS points
+         FROM moments AS m JOIN places ON places.id = m.placeId WHERE ${where}`,
         params,
       );
+      return JSON.parse(points);
     },
 
     /** A name for a saved area, from the keeper's own place nearest its middle. */

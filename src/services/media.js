@@ -41,6 +41,7 @@ export function createMedia({ db, device, looseFiles }) {
           kind,
           fileUri,
           thumbUri: null,
+          thumbBytes: 0,
           mimeType,
           width,
           height,
@@ -62,13 +63,10 @@ export function createMedia({ db, device, looseFiles }) {
 
     /** Bytes used, by what uses them, and in all. */
     async storageUsed() {
-      const rows = await db.all(`
+      const parts = await db.all(`
         SELECT kind AS part, sum(bytes) AS bytes FROM media GROUP BY kind
+        UNION ALL SELECT 'thumbnails', total(thumbBytes) FROM media
         UNION ALL SELECT 'text', page_count * page_size FROM pragma_page_count, pragma_page_size`);
-      const parts = [
-        ...rows,
-        { part: 'thumbnails', bytes: await documents.folderSize('thumbnails') },
-      ];
       return {
         ...Object.fromEntries(parts.map(({ part, bytes }) => [part, bytes])),
         total: sumOf(parts, (part) => part.bytes),

@@ -15,7 +15,7 @@ export function createThumbnails({ db, device, looseFiles }) {
         const rendered = await device.thumbnails[kind](documents.uri(fileUri));
         await documents.takeIn(rendered, thumbUri);
       });
-      return thumbUri;
+      return { thumbUri, thumbBytes: documents.size(thumbUri) };
     } catch (error) {
       logProblem(`Could not make a thumbnail of ${fileUri}.`, error);
       return null;
@@ -27,12 +27,13 @@ export function createThumbnails({ db, device, looseFiles }) {
     if (item?.thumbUri && documents.size(item.thumbUri) !== null) return item.thumbUri;
     if (!item || documents.size(item.fileUri) === null) return null;
 
-    const thumbUri = await render(item);
-    if (!thumbUri) return null;
+    const thumbnail = await render(item);
+    if (!thumbnail) return null;
+    const { thumbUri, thumbBytes } = thumbnail;
     await db.write(async (sql) => {
       const { changes } = await sql.run(
-        'UPDATE media SET thumbUri = ? WHERE id = ? AND fileUri = ?',
-        [thumbUri, id, item.fileUri],
+        'UPDATE media SET thumbUri = ?, thumbBytes = ? WHERE id = ? AND fileUri = ?',
+        [thumbUri, thumbBytes, id, item.fileUri],
       );
       if (changes > 0) await unmarkLoose(sql, [thumbUri]);
     });
@@ -42,7 +43,7 @@ export function createThumbnails({ db, device, looseFiles }) {
   }
 
   return {
-    /** A loose thumbnail for an item that is not saved yet, or null. */
+    /** The fields of a loose thumbnail for an item that is not saved yet, or null. */
     create: (item) => oneAtATime.runExclusive(() => render(item)),
 
     /** A saved item's thumbnail, made now if it is missing. Skipped if nobody waits any more. */

@@ -1,6 +1,8 @@
 import { FIRST_DAY, LAST_DAY, whenFromWallClock } from './time';
 
-const DATE_TIME = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)/;
+// The ranges are checked here, because Hermes parses even a thirteenth month.
+const DATE_TIME =
+  /^(\d{4}):(0[1-9]|1[0-2]):(0[1-9]|[12]\d|3[01]) ((?:[01]\d|2[0-3])(?::[0-5]\d){2})/;
 const OFFSET = /^([+-])(0\d|1[0-4]):([0-5]\d)$/;
 
 function offsetMinutes(text) {
@@ -15,9 +17,8 @@ export function exifWhen(exif) {
   const [, year, month, day, time] = DATE_TIME.exec(exif.DateTimeOriginal) ?? [];
   if (!year) return null;
   const date = `${year}-${month}-${day}`;
-  const wallClock = `${date}T${time}`;
-  if (date < FIRST_DAY || date > LAST_DAY || Number.isNaN(Date.parse(`${wallClock}Z`))) return null;
-  return whenFromWallClock(wallClock, offsetMinutes(exif.OffsetTimeOriginal));
+  if (date < FIRST_DAY || date > LAST_DAY) return null;
+  return whenFromWallClock(`${date}T${time}`, offsetMinutes(exif.OffsetTimeOriginal));
 }
 
 // Android signs its coordinates. iOS leaves the sign to the reference letter.

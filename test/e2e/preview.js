@@ -3,6 +3,9 @@ import { servePreview } from '../../scripts/builtPreview';
 
 export { expect };
 
+// Two quicker taps at one spot would be taken for a double tap.
+const UNHURRIED_MS = 360;
+
 /** Runs on the built preview, and fails on any console warning or outside request. */
 export const test = base.extend({
   async baseURL({ browserName: _ }, provide) {
@@ -27,7 +30,9 @@ export const test = base.extend({
   },
 
   async tap({ page }, provide) {
-    await provide((name, role = 'button') => page.getByRole(role, { name, exact: true }).click());
+    await provide((name, role = 'button') =>
+      page.getByRole(role, { name, exact: true }).click({ delay: UNHURRIED_MS }),
+    );
   },
 
   async pickFiles({ page, tap }, provide) {

@@ -1,5 +1,4 @@
-import { sumOf } from '../../src/utils/lists';
-import { CACHE, DOCUMENTS, filesIn, phone, step } from '.';
+import { CACHE, DOCUMENTS, phone, step } from '.';
 
 const join = (...parts) => parts.map((part) => (part.uri ?? part).replace(/\/$/, '')).join('/');
 
@@ -13,18 +12,6 @@ export const Paths = {
     return phone.freeSpace;
   },
 };
-
-export class Directory {
-  constructor(...parts) {
-    this.uri = `${join(...parts)}/`;
-  }
-  get exists() {
-    return filesIn(this.uri).length > 0;
-  }
-  get size() {
-    return sumOf(filesIn(this.uri), (name) => phone.files.get(this.uri + name).length);
-  }
-}
 
 // As strict as the real one about files that are missing or already there.
 export class File {

@@ -16,6 +16,7 @@ import {
   titles,
   type,
 } from '../support/app';
+import { allowWarnings } from '../support/console';
 import { deferred, given, pickedPhoto, rowsOf, storedFiles } from '../support/library';
 
 describe('saving', () => {
@@ -49,6 +50,7 @@ describe('saving', () => {
   test('that fails says why, and keeps everything for another try', async () => {
     await openNewMoment('Precious');
     await pick(pickedPhoto('kept'));
+    allowWarnings(/Could not keep the draft/);
     failAt(1, 'full disk');
     await tap('Save');
     expect(

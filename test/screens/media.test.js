@@ -78,7 +78,7 @@ test('a removal can be undone', async () => {
 test('an item can be played before it is saved', async () => {
   await openNewMoment();
   await pick(pickedVideo('take one'));
-  await tap('Options for video 1');
+  await tap('Options for video 1, the cover');
   await tap('Play video');
   expect(nowPlaying()).toEqual(['take one']);
 });

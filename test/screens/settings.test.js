@@ -29,10 +29,11 @@ describe('"Oldest first"', () => {
 });
 
 test('storage is given by what uses it', async () => {
-  await given({ media: [recording('x'.repeat(2500))] });
+  await given({ media: [recording('x'.repeat(2500)), photo('pic')] });
   await launch({ url: '/settings' });
   await tap('Storage used');
-  expect(screen.getByText('2.5 KB')).toBeOnTheScreen();
+  for (const size of ['3 bytes', '2.5 KB', `${'pic at 1080'.length} bytes`])
+    expect(screen.getByText(size)).toBeOnTheScreen();
 });
 
 test('the location permission is read again on return from system settings', async () => {

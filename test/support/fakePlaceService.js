@@ -14,7 +14,7 @@ export const LISBON = {
   lon: -9.1393,
   country: 'Portugal',
 };
-export const BEACH = {
+const BEACH = {
   name: 'Portobello Beach',
   formattedAddress: 'Portobello Beach, Edinburgh',
   lat: 55.9545,

@@ -97,7 +97,7 @@ export async function savedLibrary() {
     categories: await rowsOf('categories'),
     places: await rowsOf('places'),
     moments: await rowsOf('moments'),
-    media: (await rowsOf('media')).map(({ fileUri, thumbUri, ...item }) => ({
+    media: (await rowsOf('media')).map(({ fileUri, thumbUri, thumbBytes, ...item }) => ({
       ...item,
       content: contentOf(fileUri),
     })),

@@ -5,7 +5,7 @@ import Button from '../common/Button';
 import HeroCard from '../common/HeroCard';
 import Text from '../common/Text';
 
-function describeChanges({ lastBackupAt, changed: { moments, categories } }) {
+function describeChanges({ lastBackupAt, hasMoments, changed: { moments, categories } }) {
   const changes = [
     moments > 0 && counted(moments, 'moment'),
     categories > 0 && counted(categories, 'category', 'categories'),
@@ -13,7 +13,7 @@ function describeChanges({ lastBackupAt, changed: { moments, categories } }) {
     .filter(Boolean)
     .join(' and ');
   if (!lastBackupAt)
-    return changes ? 'Your moments exist only on this phone' : 'Nothing to back up so far';
+    return hasMoments ? 'Your moments exist only on this phone' : 'Nothing to back up so far';
   return `${changes || 'Nothing has'} changed since then`;
 }
 

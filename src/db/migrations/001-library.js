@@ -49,6 +49,7 @@ CREATE TABLE media (
   kind TEXT NOT NULL CHECK (kind IN ('photo', 'video', 'audio')),
   fileUri TEXT NOT NULL,
   thumbUri TEXT,
+  thumbBytes INTEGER NOT NULL DEFAULT 0,
   mimeType TEXT NOT NULL,
   width INTEGER,
   height INTEGER,
@@ -58,7 +59,7 @@ CREATE TABLE media (
   createdAt TEXT NOT NULL
 ) STRICT;
 CREATE INDEX mediaByMoment ON media (momentId, position, kind);
-CREATE INDEX mediaByKind ON media (kind, bytes);
+CREATE INDEX mediaByKind ON media (kind, bytes, thumbBytes);
 
 CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT;
 

@@ -46,7 +46,7 @@ export function createBackups({ db, device }) {
       .filter((item) => item.bytes === null)
       .map((item) => ({ kind: item.kind, title: moments.get(item.momentId).title }));
 
-    const media = present.map((item) => ({
+    const media = present.map(({ thumbBytes, ...item }) => ({
       ...item,
       fileUri: mediaPath(item.id, item),
       thumbUri: null,
@@ -143,6 +143,7 @@ export function createBackups({ db, device }) {
       const predatesRestore = backupFile?.finishedAt !== lastBackupAt;
       return {
         lastBackupAt,
+        hasMoments: (await db.first('SELECT 1 FROM moments LIMIT 1')) !== null,
         changed: await countChanges(db),
         file: bytes === null ? null : { name: backupFile.path, bytes, predatesRestore },
       };

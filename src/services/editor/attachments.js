@@ -42,9 +42,10 @@ export function createAttachments({ device, media, thumbnails, looseFiles }, sto
     if (item.kind === 'audio') return;
 
     changeArriving(patching(id, { stage: 'finishing' }));
-    const thumbUri = await thumbnails.create(item);
-    handledPaths.push(thumbUri);
-    changeMedia(patching(id, { thumbUri }));
+    const thumbnail = await thumbnails.create(item);
+    if (!thumbnail) return;
+    handledPaths.push(thumbnail.thumbUri);
+    changeMedia(patching(id, thumbnail));
   }
 
   async function problemBringingIn({ id, asset }) {
