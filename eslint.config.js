@@ -31,6 +31,7 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       'no-empty': 'error',
+      curly: ['error', 'multi-line'],
     },
   },
   {

@@ -137,12 +137,13 @@ export function brushesFor(pen, random) {
           `M${x} ${ground}v${-height}l25 ${-between(0, 26)}L${x + 50} ${ground - height}V${ground}z`,
         );
         times(Math.floor(height / 24) * 3, (pane) => {
-          if (random() < 0.35)
+          if (random() < 0.35) {
             fill(
               '#ffd88a',
               box(x + 8 + (pane % 3) * 13, ground - height + 8 + Math.floor(pane / 3) * 24, 6, 10),
               0.9,
             );
+          }
         });
       });
     },

@@ -9,8 +9,9 @@ export async function shrinkPhoto(uri) {
   let shrunk;
   try {
     full = await context.renderAsync();
-    if (full.width > THUMBNAIL_WIDTH)
+    if (full.width > THUMBNAIL_WIDTH) {
       shrunk = await context.resize({ width: THUMBNAIL_WIDTH }).renderAsync();
+    }
     const saved = await (shrunk ?? full).saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
     return saved.uri;
   } finally {

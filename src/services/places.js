@@ -73,8 +73,9 @@ export function createPlaces({ db, device, placeService }) {
           throw notLocated('The phone has no position to give just now.', error);
         },
       );
-      if (!position)
+      if (!position) {
         throw notLocated(`There was no GPS fix within ${GPS_TIMEOUT_MS / 1000} seconds.`);
+      }
       return atPosition(position);
     },
 

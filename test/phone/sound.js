@@ -27,8 +27,9 @@ function createRecorder(report) {
       this.isRecording = false;
     },
     async stop() {
-      if (this.durationMillis > 0)
+      if (this.durationMillis > 0) {
         phone.files.set(this.uri, Buffer.from(`${this.durationMillis} ms of sound`));
+      }
       Object.assign(this, { isRecording: false, durationMillis: 0 });
       setTimeout(
         () => report({ isFinished: true, hasError: Boolean(this.error), error: this.error }),

@@ -8,8 +8,9 @@ let project;
 // Prebuild only writes the native projects' sources, so it needs neither platform's tools.
 beforeAll(() => {
   project = fs.mkdtempSync(path.join(os.tmpdir(), 'heartwood-prebuild-'));
-  for (const name of ['package.json', 'app.config.js', 'plugins', 'assets'])
+  for (const name of ['package.json', 'app.config.js', 'plugins', 'assets']) {
     fs.cpSync(name, path.join(project, name), { recursive: true });
+  }
   fs.symlinkSync(path.resolve('node_modules'), path.join(project, 'node_modules'));
   execFileSync('npx', ['expo', 'prebuild', '--no-install'], {
     cwd: project,

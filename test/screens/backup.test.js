@@ -103,8 +103,9 @@ describe('Restore', () => {
   test('shows what the backup holds before anything changes', async () => {
     await launch();
     await chooseBackup(await backupFixture());
-    for (const text of ['2 moments', '2 photos', 'Created 20 Dec 2026, 11:00'])
+    for (const text of ['2 moments', '2 photos', 'Created 20 Dec 2026, 11:00']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
+    }
     expect(await rowsOf('moments')).toEqual([]);
   });
 

@@ -57,8 +57,9 @@ test('a tap on a cluster that cannot split lists it, newest first', async () => 
 
 test('the preview closes when its moment loses its place', async () => {
   await openMap({ title: 'Aurora', place: REINE }, { place: LISBON });
-  for (const name of ['Aurora', /^Aurora, Sunday/, 'Edit', 'Clear', 'Save', 'Back'])
+  for (const name of ['Aurora', /^Aurora, Sunday/, 'Edit', 'Clear', 'Save', 'Back']) {
     await tap(name);
+  }
   expect(titles('moment-row')).toEqual([]);
 });
 

@@ -32,8 +32,9 @@ test('storage is given by what uses it', async () => {
   await given({ media: [recording('x'.repeat(2500)), photo('pic')] });
   await launch({ url: '/settings' });
   await tap('Storage used');
-  for (const size of ['3 bytes', '2.5 KB', `${'pic at 1080'.length} bytes`])
+  for (const size of ['3 bytes', '2.5 KB', `${'pic at 1080'.length} bytes`]) {
     expect(screen.getByText(size)).toBeOnTheScreen();
+  }
 });
 
 test('the location permission is read again on return from system settings', async () => {

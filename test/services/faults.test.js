@@ -52,8 +52,9 @@ async function runWithFault(action, stepNumber, kind) {
   const { drafts, backups } = await start();
   await drafts.discard();
   const finishedBackup = (await backups.status()).file?.name;
-  if (finishedBackup)
+  if (finishedBackup) {
     await JSZip.loadAsync(phone.files.get(CACHE + finishedBackup), { checkCRC32: true });
+  }
   const partialBackups = filesIn(CACHE).filter(
     (name) => name.endsWith('.zip') && name !== finishedBackup,
   );

@@ -13,8 +13,9 @@ export default function MapScreen() {
   const query = useScreenQuery(['map points'], ({ map }) => map.points());
 
   function show(points) {
-    if (points.length > 0)
+    if (points.length > 0) {
       return maps ? <MomentsMap points={points} /> : <MapWithoutToken points={points} />;
+    }
     return (
       <>
         <ScreenTitle title="Map" />

@@ -12,8 +12,9 @@ function describeChanges({ lastBackupAt, hasMoments, changed: { moments, categor
   ]
     .filter(Boolean)
     .join(' and ');
-  if (!lastBackupAt)
+  if (!lastBackupAt) {
     return hasMoments ? 'Your moments exist only on this phone' : 'Nothing to back up so far';
+  }
   return `${changes || 'Nothing has'} changed since then`;
 }
 

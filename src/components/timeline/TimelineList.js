@@ -28,8 +28,9 @@ export default function TimelineList({ stretch, toggleYear, showEarlierRows, sho
   const showToggle = useEffectEvent(() => {
     // If the pinned copy was tapped, the real header takes its place on the screen.
     const index = toggled.row - start;
-    if (pinnedRef.current.year() === toggled.year)
+    if (pinnedRef.current.year() === toggled.year) {
       listRef.current.scrollToIndex({ index, animated: false });
+    }
     lastToggle.set(toggled);
     settled.set(0);
     settled.set(withTiming(1, MOTION));

@@ -27,8 +27,9 @@ export default function MediaViewer({ items, index, onIndexChange, onEnlarge }) 
 
   function renderPage(at) {
     const item = items[at];
-    if (media.isMissing(item))
+    if (media.isMissing(item)) {
       return <Unavailable item={item} problem="is missing from this phone" />;
+    }
     if (item.kind === 'photo') {
       return onEnlarge ? (
         <Photo item={item} onEnlarge={onEnlarge} />

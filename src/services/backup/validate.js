@@ -43,8 +43,9 @@ function describeRow(raw, list, row) {
 }
 
 function refusalFor(raw, { path: [list, index, field] }) {
-  if (!LISTS[list] || index === undefined)
+  if (!LISTS[list] || index === undefined) {
     return invalid(`Its ${list ?? 'contents'} cannot be read.`);
+  }
   const row = describeRow(raw, list, raw[list][index]);
   const detail = `${row} has no valid ${FIELD_NAMES[field] ?? field ?? 'fields'}.`;
   return field === 'fileUri'
@@ -55,8 +56,9 @@ function refusalFor(raw, { path: [list, index, field] }) {
 function checkUnique(data, list, keyOf, what) {
   const seen = new Set();
   for (const row of data[list]) {
-    if (seen.has(keyOf(row)))
+    if (seen.has(keyOf(row))) {
       throw invalid(`${describeRow(data, list, row)} has the same ${what} as another.`);
+    }
     seen.add(keyOf(row));
   }
 }
@@ -91,7 +93,8 @@ export function validData(raw, manifest) {
 
   const strips = groupBy(data.media, (item) => item.momentId);
   const overfull = data.moments.find((moment) => strips.get(moment.id)?.length > MAX_MEDIA);
-  if (overfull)
+  if (overfull) {
     throw invalid(`${describeRow(data, 'moments', overfull)} has over ${MAX_MEDIA} media items.`);
+  }
   return data;
 }

@@ -86,8 +86,9 @@ export function createAttachments({ device, media, thumbnails, looseFiles }, sto
     const problems = await Promise.all(
       jobs.map((job) => queue.runExclusive(() => problemBringingIn(job))),
     );
-    if (surplus.length > 0)
+    if (surplus.length > 0) {
       problems.push(`A moment holds up to ${MAX_MEDIA} items, so ${surplus.length} did not fit.`);
+    }
     return problems.filter(Boolean);
   }
 
@@ -101,6 +102,7 @@ export function createAttachments({ device, media, thumbnails, looseFiles }, sto
       const unlock = await picker.acquire();
       store.setState({ picking: true });
       try {
+        // Not awaited: more can be picked while these are being copied.
         return attach(await pick());
       } finally {
         store.setState({ picking: false });
@@ -117,14 +119,10 @@ export function createAttachments({ device, media, thumbnails, looseFiles }, sto
       return index >= 0 && (() => putBack(items[index], index));
     },
 
-    makeCover: (id) =>
-      changeMedia((items) =>
-        moved(
-          items,
-          items.findIndex((item) => item.id === id),
-          0,
-        ),
-      ),
+    makeCover(id) {
+      const index = store.getState().draft.media.findIndex((item) => item.id === id);
+      changeMedia((items) => moved(items, index, 0));
+    },
 
     /** Resolves when nothing is on its way any more. */
     async settled() {

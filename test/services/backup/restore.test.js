@@ -33,8 +33,9 @@ const withBytes =
 async function asZip64() {
   const original = await JSZip.loadAsync(await backupFixture());
   const zip = new ZipWriter(new Uint8ArrayWriter(), { zip64: true, level: 0 });
-  for (const entry of original.file(/./))
+  for (const entry of original.file(/./)) {
     await zip.add(entry.name, new Uint8ArrayReader(await entry.async('uint8array')));
+  }
   return Buffer.from(await zip.close());
 }
 
