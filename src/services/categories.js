@@ -71,9 +71,10 @@ export function createCategories({ db, device, looseFiles }) {
       const dropped = await db.change(async (sql) => {
         const moments = await sql.all('SELECT id FROM moments WHERE categoryId = ?', [id]);
         const momentIds = moments.map((moment) => moment.id);
-        const paths = withMoments ? await deleteMoments(sql, momentIds) : [];
+        let paths = [];
+        if (withMoments) paths = await deleteMoments(sql, momentIds);
+        else await noteChanged(sql, 'moment', momentIds);
         await sql.run('DELETE FROM categories WHERE id = ?', [id]);
-        await noteChanged(sql, 'moment', momentIds);
         await noteChanged(sql, 'category', [id]);
         return paths;
       });

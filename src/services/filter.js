@@ -46,6 +46,10 @@ export function matching({
   return { where: conditions.join(' AND ') || EVERYTHING, params };
 }
 
+/** The condition on places or categories that their name holds all `words`, its parameters. */
+export const nameHasAll = (words) =>
+  words.map(() => 'instr(searchText, ?)').join(' AND ') || EVERYTHING;
+
 /** Years run newest first. `sortDirection` holds within each. */
 export function inOrder(sortDirection) {
   const way = sortDirection === 'asc' ? 'ASC' : 'DESC';

@@ -1,5 +1,6 @@
 import { Refusal } from '../utils/errors';
 import { fold, queryWords } from '../utils/text';
+import { nameHasAll } from './filter';
 import { PLACE_COLUMNS } from './places';
 import { readSettings, writeSettings } from './settings';
 
@@ -20,7 +21,7 @@ export function createPlaceSearch({ db, device, placeService }) {
       const words = queryWords(text);
       const saved = await db.all(
         `SELECT ${PLACE_COLUMNS} FROM places
-         WHERE ${words.map(() => 'instr(searchText, ?)').join(' AND ') || 'TRUE'}
+         WHERE ${nameHasAll(words)}
          ORDER BY rowid DESC LIMIT 200`,
         words,
       );

@@ -1,6 +1,6 @@
 import { queryWords } from '../utils/text';
 import { readCards } from './cards';
-import { EVERYTHING, matching } from './filter';
+import { EVERYTHING, matching, nameHasAll } from './filter';
 import { readSettings } from './settings';
 
 export const MAX_RESULTS = 500;
@@ -10,7 +10,7 @@ export function createSearch({ db }) {
     if (words.length === 0) return [];
     return sql.all(
       `SELECT id, name, color, icon FROM categories
-       WHERE ${words.map(() => 'instr(searchText, ?)').join(' AND ')} ORDER BY sortIndex`,
+       WHERE ${nameHasAll(words)} ORDER BY sortIndex`,
       words,
     );
   }

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { RADII, cardSurface, themedStyles } from '../../theme';
 
 /** A card of rows with a line between each. */
-export default function Group({ children, ...props }) {
+export default function Group({ children }) {
   const styles = useStyles();
   return (
-    <View style={styles.group} {...props}>
+    <View style={styles.group}>
       {Children.toArray(children).map((child, index) => (
         <View key={child.key} style={index > 0 && styles.divided}>
           {child}

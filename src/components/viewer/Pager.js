@@ -1,7 +1,12 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { MOTION } from '../../theme';
 
@@ -26,14 +31,12 @@ export default function Pager({ width, count, index, enabled, onIndexChange, key
     .activeOffsetX([-SLOP, SLOP])
     .failOffsetY([-SLOP, SLOP])
     .onUpdate(({ translationX }) => {
-      position.set(
-        Math.max(-EDGE_GIVE, Math.min(count - 1 + EDGE_GIVE, index - translationX / width)),
-      );
+      position.set(clamp(index - translationX / width, -EDGE_GIVE, count - 1 + EDGE_GIVE));
     })
     .onEnd(({ translationX, velocityX }, completed) => {
       const reach = (translationX + velocityX * FLING_SECONDS) / width;
       const step = completed && Math.abs(reach) > TURNING_SHARE ? -Math.sign(reach) : 0;
-      const next = Math.max(0, Math.min(count - 1, index + step));
+      const next = clamp(index + step, 0, count - 1);
       position.set(withTiming(next, MOTION));
       scheduleOnRN(onIndexChange, next);
     });
